@@ -1,0 +1,26 @@
+export type RuleErrorCode =
+  | 'amountTooLarge'
+  | 'alreadyReversed'
+  | 'festivalClosed'
+  | 'forbidden'
+  | 'insufficientCash'
+  | 'invalidInput'
+  | 'lineNotOpen'
+  | 'linePaid'
+  | 'moduleDisabled'
+  | 'noteTooLong'
+  | 'payloadTooLarge'
+  | 'quantityTooLarge'
+  | 'tooManyLines'
+  | 'tooManyReceiptLines';
+
+/** An action that a business rule forbids. The app translates `code`; `message` is for logs. */
+export class RuleError extends Error {
+  constructor(
+    readonly code: RuleErrorCode,
+    message: string,
+  ) {
+    super(message);
+    this.name = 'RuleError';
+  }
+}

@@ -1,0 +1,26 @@
+/** The HTTP status of each error code that the API returns. */
+export const API_ERROR_STATUS = {
+  invalidInput: 400,
+  invalidResetCode: 400,
+  invalidCredentials: 401,
+  unauthorized: 401,
+  forbidden: 403,
+  moduleDisabled: 403,
+  notFound: 404,
+  emailTaken: 409,
+  editConflict: 409,
+  unknownCursor: 410,
+  payloadTooLarge: 413,
+  tooManyArticles: 422,
+  rateLimited: 429,
+  internal: 500,
+} as const;
+
+export type ApiErrorCode = keyof typeof API_ERROR_STATUS;
+
+export interface ApiErrorBody {
+  code: ApiErrorCode;
+  message: string;
+  /** Dotted path of the request field that caused the error. */
+  field?: string;
+}

@@ -1,0 +1,16 @@
+export const LIMITS = {
+  tableNo: 999,
+  quantity: 999,
+  linesPerOrder: 200,
+  linesPerReceipt: 1000,
+  recordsPerOperation: 1100,
+  noteLength: 120,
+  nameLength: 60,
+  notePresetLength: 30,
+  notePresetsPerCategory: 12,
+  articlesPerFestival: 2000,
+  priceCents: 999_999,
+  amountCents: 99_999_999,
+  operationsPerPush: 100,
+  pushBytes: 1_000_000,
+} as const;

@@ -1,0 +1,78 @@
+import { groupBy, keyBy } from 'es-toolkit';
+import { compareStrings } from '../common/compareStrings';
+import type { SettingsIndex } from '../settings/settingsIndex';
+import { getArticleLabel, type Article, type Category, type Cluster } from './menuSettings';
+
+/** An article with everything that selling it needs. */
+export interface MenuItem {
+  id: string;
+  label: string;
+  article: Article;
+  category: Category;
+  cluster: Cluster | null;
+  /** The article's deposit, or 0 while the deposit module is off. */
+  depositCents: number;
+  isSoldOut: boolean;
+}
+
+/** One tile of the order grid: a single article, or a cluster with its variants. */
+export interface MenuTile {
+  id: string;
+  label: string;
+  isCluster: boolean;
+  items: [MenuItem, ...MenuItem[]];
+}
+
+export interface Menu {
+  categories: Category[];
+  clusters: Cluster[];
+  /** Unarchived articles in display order, inactive ones included. */
+  items: MenuItem[];
+  /** All articles, archived ones included, because carts and orders may still refer to them. */
+  itemsById: Record<string, MenuItem>;
+}
+
+export type MenuSettings = Pick<SettingsIndex, 'category' | 'cluster' | 'article' | 'soldOutFlag'>;
+
+export function sortForDisplay<Entry extends { id: string; sort: number }>(entries: Entry[]): Entry[] {
+  return [...entries].sort((left, right) => left.sort - right.sort || compareStrings(left.id, right.id));
+}
+
+export function buildMenu(settings: MenuSettings, isDepositEnabled: boolean): Menu {
+  const categories = sortForDisplay(Object.values(settings.category));
+  const clusters = sortForDisplay(Object.values(settings.cluster)).filter((cluster) => !cluster.isArchived);
+  const clustersById = keyBy(clusters, (cluster) => cluster.id);
+  const articlesByCategory = groupBy(sortForDisplay(Object.values(settings.article)), (article) => article.categoryId);
+
+  const items = categories.flatMap((category) =>
+    (articlesByCategory[category.id] ?? []).map((article) => ({
+      id: article.id,
+      label: getArticleLabel(article),
+      article,
+      category,
+      cluster: clustersById[article.clusterId ?? ''] ?? null,
+      depositCents: isDepositEnabled ? article.depositCents : 0,
+      isSoldOut: settings.soldOutFlag[article.id]?.isSoldOut ?? false,
+    })),
+  );
+
+  return {
+    categories: categories.filter((category) => !category.isArchived),
+    clusters,
+    items: items.filter((item) => !item.article.isArchived && !item.category.isArchived),
+    itemsById: keyBy(items, (item) => item.id),
+  };
+}
+
+/** Returns one tile per cluster, at the position of its first article, and one per remaining article. */
+export function buildTiles(items: MenuItem[], isClustered: boolean): MenuTile[] {
+  const tiles = new Map<string, MenuTile>();
+  for (const item of items) {
+    const cluster = isClustered ? item.cluster : null;
+    const id = cluster?.id ?? item.id;
+    const tile = tiles.get(id);
+    if (tile) tile.items.push(item);
+    else tiles.set(id, { id, label: cluster?.name ?? item.label, isCluster: cluster !== null, items: [item] });
+  }
+  return [...tiles.values()];
+}

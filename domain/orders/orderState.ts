@@ -1,0 +1,62 @@
+import { HOUR_MS, toTimestamp } from '../common/time';
+import type { Receipt } from '../receipts/receipt';
+import type { Stamped } from '../sync/records';
+import type { Delivery, Order, OrderLine } from './orderRecords';
+
+/** How long an order with nothing due stays on devices and boards after its last record. */
+export const SETTLED_ORDER_RETENTION_MS = 2 * HOUR_MS;
+
+export interface LineState extends OrderLine {
+  orderId: string;
+  visitId: string;
+  /** The table after all moves. */
+  tableNo: number;
+  moveCount: number;
+  orderedAt: string;
+  authorId: string | null;
+  /** Only this device holds the line so far. */
+  isUnsent: boolean;
+  /** The line reached the node noticeably later than it was taken. */
+  isLateArrival: boolean;
+  /** Paid minus reversed. Exceeds `qty` if two devices settled the same units. */
+  paidQty: number;
+  cancelledQty: number;
+  unpaidQty: number;
+  deliveredQty: number;
+  /** Neither delivered nor cancelled. */
+  pendingQty: number;
+  /** The deliveries that were not undone, oldest first. */
+  deliveries: Stamped<Delivery>[];
+  deliveredAt: string | null;
+  cancelledAt: string | null;
+  cancelReason: string | null;
+  paidReceiptId: string | null;
+}
+
+export type OrderStatus = 'open' | 'partly_delivered' | 'delivered' | 'cancelled';
+
+export interface OrderState {
+  order: Stamped<Order>;
+  lines: LineState[];
+  /** Receipts and reversals that name a line of this order, oldest first. */
+  receipts: Stamped<Receipt>[];
+  status: OrderStatus;
+  dueCents: number;
+  lastRecordAt: string;
+}
+
+/** A quantity of one line that an action applies to. */
+export interface LineSelection {
+  line: LineState;
+  qty: number;
+}
+
+/** Returns whether the order has left devices and boards. */
+export function isOrderExpired(order: OrderState, nowMs: number): boolean {
+  return order.dueCents === 0 && order.lastRecordAt < toTimestamp(nowMs - SETTLED_ORDER_RETENTION_MS);
+}
+
+/** Returns whether nothing is left to pay or deliver. */
+export function isOrderComplete(order: OrderState): boolean {
+  return order.dueCents === 0 && order.lines.every((line) => line.pendingQty === 0);
+}

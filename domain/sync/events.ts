@@ -1,0 +1,42 @@
+import { getOrderIds, type ImmutableRecord, type OrderBundle, type RecordType } from './records';
+
+export const ORDER_EVENT_NAMES = ['order:created', 'order:updated', 'line:delivered', 'slip:failed'] as const;
+
+export type OrderEventName = (typeof ORDER_EVENT_NAMES)[number];
+
+export interface EventPayload {
+  /** The club version after the commit. */
+  version: number;
+  /** All records of each changed order. Empty for `needed:changed` and `settings:changed`. */
+  orders: OrderBundle[];
+}
+
+export interface FestivalEvent {
+  name: OrderEventName | 'needed:changed' | 'settings:changed';
+  payload: EventPayload;
+}
+
+const TYPES_THAT_CHANGE_NEEDED: RecordType[] = ['order', 'lineReplacement', 'delivery', 'deliveryUndo', 'cancellation'];
+
+function getEventName(record: ImmutableRecord): OrderEventName {
+  if (record.type === 'order') return 'order:created';
+  return record.type === 'delivery' ? 'line:delivered' : 'order:updated';
+}
+
+/** Returns the events that announce `newRecords` of one festival. */
+export function createOrderEvents(
+  newRecords: ImmutableRecord[],
+  bundles: OrderBundle[],
+  version: number,
+): FestivalEvent[] {
+  const events: FestivalEvent[] = [];
+  for (const name of ORDER_EVENT_NAMES) {
+    const orderIds = new Set(newRecords.filter((record) => getEventName(record) === name).flatMap(getOrderIds));
+    const orders = bundles.filter((bundle) => orderIds.has(bundle.orderId));
+    if (orders.length > 0) events.push({ name, payload: { version, orders } });
+  }
+  if (newRecords.some((record) => TYPES_THAT_CHANGE_NEEDED.includes(record.type))) {
+    events.push({ name: 'needed:changed', payload: { version, orders: [] } });
+  }
+  return events;
+}
