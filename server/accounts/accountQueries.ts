@@ -1,0 +1,36 @@
+import type { GrantScope } from '@wimpel/domain/accounts/permissions';
+import { sql } from 'kysely';
+import { isAnyOf } from '../database/isAnyOf';
+import type { ClubScope, Database } from '../database/tables';
+
+export interface UserAccess {
+  userId: string;
+  /** Revoked grants included. */
+  grants: GrantScope[];
+  revocationCount: number;
+  isArchived: boolean;
+}
+
+export interface StoredCredential {
+  clubId: string;
+  userId: string;
+  passwordHash: string | null;
+}
+
+export async function listUserAccess({ db, clubId }: ClubScope, userIds: string[]): Promise<UserAccess[]> {
+  const { rows } = await sql<UserAccess>`
+    select id as user_id, is_archived,
+      (select coalesce(json_agg(json_build_object('festivalId', festival_id, 'role', role, 'isArchived', is_archived)), '[]')
+        from role_grants where club_id = users.club_id and user_id = users.id) as grants,
+      (select count(*) from token_revocations where club_id = users.club_id and user_id = users.id) as revocation_count
+    from users where club_id = ${clubId} and ${isAnyOf('id', userIds)}`.execute(db);
+  return rows;
+}
+
+export function findCredential(db: Database, email: string): Promise<StoredCredential | undefined> {
+  return db
+    .selectFrom('credentials')
+    .select(['clubId', 'id as userId', 'passwordHash'])
+    .where('email', '=', email)
+    .executeTakeFirst();
+}

@@ -1,0 +1,3 @@
+export interface AccountTables {
+  resetCodes: { emailHash: string; codeHash: string; expiresAt: string; attemptCount: number };
+}

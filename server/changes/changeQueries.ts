@@ -1,0 +1,32 @@
+import type { ClubScope } from '../database/tables';
+import type { ChangeRow } from './tables';
+
+/** Identifies an entry of one node's change log. */
+export type LogPosition = Pick<ChangeRow, 'version' | 'id'>;
+
+export function getLogHead({ db, clubId }: ClubScope): Promise<LogPosition> {
+  return db
+    .selectFrom('changes')
+    .select(['version', 'id'])
+    .where('clubId', '=', clubId)
+    .orderBy('version', 'desc')
+    .limit(1)
+    .executeTakeFirstOrThrow();
+}
+
+/** Returns up to `limit` changes after `position`, or `null` if this node's log does not contain `position`. */
+export async function listChangesAfter(
+  { db, clubId }: ClubScope,
+  position: LogPosition,
+  limit: number,
+): Promise<ChangeRow[] | null> {
+  const [first, ...following] = await db
+    .selectFrom('changes')
+    .selectAll()
+    .where('clubId', '=', clubId)
+    .where('version', '>=', position.version)
+    .where('version', '<=', position.version + limit)
+    .orderBy('version')
+    .execute();
+  return first?.id === position.id ? following : null;
+}

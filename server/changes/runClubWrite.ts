@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import type { ServerContext } from '../context';
+import type { ClubScope } from '../database/tables';
+import { insertRows } from '../database/writeRows';
+import type { Change } from './tables';
+
+/** A transaction that holds the club's write lock. */
+export interface ClubWrite extends ClubScope {
+  context: ServerContext;
+  /** The node whose changes are being merged, or `null` for a local write. */
+  sourceNodeId: string | null;
+  logChange: (change: Change) => void;
+  /** `callback` receives the club version that the commit reached. */
+  afterCommit: (callback: (version: number) => void) => void;
+}
+
+/** Locks the club's version row, creating it if needed, and returns its version. */
+async function lockClubVersion({ db, clubId }: ClubScope): Promise<number> {
+  const { version } = await db
+    .insertInto('clubVersions')
+    .values({ clubId, version: 0 })
+    .onConflict((conflict) => conflict.column('clubId').doUpdateSet({ clubId }))
+    .returning('version')
+    .executeTakeFirstOrThrow();
+  return version;
+}
+
+/** Runs `write` in a transaction and appends its changes to the club's log. Every write of club data uses it. */
+export async function runClubWrite<Result>(
+  context: ServerContext,
+  { clubId, sourceNodeId = null }: { clubId: string; sourceNodeId?: string | null },
+  write: (write: ClubWrite) => Promise<Result>,
+): Promise<Result> {
+  const changes: Change[] = [];
+  const callbacks: ((version: number) => void)[] = [];
+
+  const committed = await context.db.transaction().execute(async (db) => {
+    const baseVersion = await lockClubVersion({ db, clubId });
+    const result = await write({
+      db,
+      clubId,
+      context,
+      sourceNodeId,
+      logChange: (change) => changes.push(change),
+      afterCommit: (callback) => callbacks.push(callback),
+    });
+
+    const version = baseVersion + changes.length;
+    const rows = changes.map((change, index) => ({
+      ...change,
+      clubId,
+      version: baseVersion + index + 1,
+      id: randomUUID(),
+      sourceNodeId,
+    }));
+    await insertRows(db, 'changes', rows);
+    await db.updateTable('clubVersions').set({ version }).where('clubId', '=', clubId).execute();
+    return { result, version };
+  });
+
+  for (const callback of callbacks) callback(committed.version);
+  return committed.result;
+}

@@ -1,0 +1,37 @@
+import type { Kysely } from 'kysely';
+import type { AccountTables } from '../accounts/tables';
+import type { ChangeTables } from '../changes/tables';
+import type { NodeTables } from '../nodes/tables';
+import type { OrderTables } from '../orders/tables';
+import type { ReceiptTables } from '../receipts/tables';
+import type { SettingTables } from '../settings/tables';
+import type { ShiftTables } from '../shifts/tables';
+import type { SyncTables } from '../sync/tables';
+
+export type Tables = AccountTables &
+  ChangeTables &
+  NodeTables &
+  OrderTables &
+  ReceiptTables &
+  SettingTables &
+  ShiftTables &
+  SyncTables;
+
+/** The connection pool or a transaction. */
+export type Database = Kysely<Tables>;
+
+/** Queries take a scope, so that none can forget to filter by club. */
+export interface ClubScope {
+  db: Database;
+  clubId: string;
+}
+
+export interface FestivalScope extends ClubScope {
+  festivalId: string;
+}
+
+/** The columns that every row of a festival has. */
+export interface FestivalColumns {
+  clubId: string;
+  festivalId: string;
+}

@@ -1,0 +1,66 @@
+import { getActiveRoles, type Permission } from '@wimpel/domain/accounts/permissions';
+import type { ModuleName } from '@wimpel/domain/festivals/festival';
+import type { FastifyRequest } from 'fastify';
+import { authenticateUser, authorizeMember, type AuthenticatedUser, type Member } from '../accounts/authentication';
+import type { ServerContext } from '../context';
+import type { HttpApp } from './createHttpApp';
+import { HttpError } from './HttpError';
+import { festivalParamsSchema } from './paramsSchemas';
+
+/** Who may call a route. The object form applies to the festival that the request names. */
+export type Access = 'public' | 'signedIn' | 'clubAdmin' | { permission: Permission; module?: ModuleName };
+
+declare module 'fastify' {
+  interface FastifyContextConfig {
+    access?: Access;
+  }
+}
+
+/** Returns the caller of a route whose access is not `public`. */
+export function getUser(request: FastifyRequest): AuthenticatedUser {
+  return request.getDecorator<AuthenticatedUser>('user');
+}
+
+/** Returns the caller of a route whose access names a permission. */
+export function getMember(request: FastifyRequest): Member {
+  return request.getDecorator<Member>('member');
+}
+
+export function getBearerToken(request: FastifyRequest): string {
+  return request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
+}
+
+function getFestivalId(request: FastifyRequest): string {
+  const payload = request.method === 'GET' ? request.query : request.body;
+  const parsed = festivalParamsSchema.safeParse(
+    request.routeOptions.url?.includes(':festivalId') ? request.params : payload,
+  );
+  if (!parsed.success) throw new HttpError('invalidInput', 'festivalId must be a UUID', 'festivalId');
+  return parsed.data.festivalId;
+}
+
+async function checkAccess(context: ServerContext, request: FastifyRequest): Promise<void> {
+  const { access } = request.routeOptions.config;
+  if (access === 'public' || request.is404) return;
+  if (!access) throw new Error(`route ${request.routeOptions.url} has no config.access`);
+
+  const user = await authenticateUser(context, getBearerToken(request), 'access');
+  request.setDecorator('user', user);
+  if (access === 'clubAdmin' && !getActiveRoles(user.grants, null).includes('admin')) {
+    throw new HttpError('forbidden', `userId ${user.userId} is not an admin of the club`);
+  }
+  if (typeof access === 'string') return;
+
+  const member = await authorizeMember(user, getFestivalId(request), access.permission);
+  if (access.module && !member.festival.modules[access.module]) {
+    throw new HttpError('moduleDisabled', `module ${access.module} is disabled`);
+  }
+  request.setDecorator('member', member);
+}
+
+/** Checks each route's `config.access` before its input is validated. A route without one serves nobody. */
+export function enforceAccess(app: HttpApp, context: ServerContext): void {
+  app.decorateRequest('user', null);
+  app.decorateRequest('member', null);
+  app.addHook('preValidation', (request) => checkAccess(context, request));
+}

@@ -1,0 +1,3 @@
+export interface NodeTables {
+  nodeIdentity: { id: string };
+}

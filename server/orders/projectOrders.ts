@@ -1,0 +1,22 @@
+import { isOrderComplete } from '@wimpel/domain/orders/orderState';
+import { pick } from 'es-toolkit';
+import { upsertRows } from '../database/writeRows';
+import type { Booking } from '../sync/Booking';
+import { ORDER_LINE_FIELDS } from './tables';
+
+export async function projectOrders({ db, clubId, festivalId, orders }: Booking): Promise<void> {
+  const orderRows = orders.map((state) => ({
+    clubId,
+    festivalId,
+    ...pick(state.order, ['id', 'registerId', 'tableNo', 'visitId', 'createdAt', 'source', 'guestCode']),
+    ...pick(state, ['status', 'dueCents', 'lastRecordAt']),
+    createdBy: state.order.authorId,
+    isComplete: isOrderComplete(state),
+  }));
+  const lineRows = orders.flatMap((state) =>
+    state.lines.map((line) => ({ clubId, festivalId, ...pick(line, ORDER_LINE_FIELDS) })),
+  );
+
+  await upsertRows(db, 'orders', ['id', 'clubId'], orderRows);
+  await upsertRows(db, 'orderLines', ['orderId', 'id', 'clubId'], lineRows);
+}

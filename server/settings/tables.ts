@@ -1,0 +1,20 @@
+import type { SettingOf, SettingType } from '@wimpel/domain/settings/setting';
+
+export const TABLE_BY_SETTING_TYPE = {
+  club: 'clubs',
+  user: 'users',
+  credential: 'credentials',
+  roleGrant: 'roleGrants',
+  tokenRevocation: 'tokenRevocations',
+  festival: 'festivals',
+  category: 'categories',
+  cluster: 'clusters',
+  article: 'articles',
+  soldOutFlag: 'soldOutFlags',
+  servingFilter: 'servingFilters',
+} as const satisfies Record<SettingType, string>;
+
+/** Each setting type has a table with one column per field. */
+export type SettingTables = {
+  [Type in SettingType as (typeof TABLE_BY_SETTING_TYPE)[Type]]: Omit<SettingOf<Type>, 'type'> & { clubId: string };
+};

@@ -1,0 +1,68 @@
+import type { AdmittedOperation } from '@wimpel/domain/sync/admitOperations';
+import { stampRecords } from '@wimpel/domain/sync/operation';
+import type { OperationResult } from '@wimpel/domain/sync/protocol';
+import { getOrderIds } from '@wimpel/domain/sync/records';
+import { uniq, uniqBy } from 'es-toolkit';
+import type { FestivalWrite } from '../changes/runFestivalWrite';
+import { isAnyOf } from '../database/isAnyOf';
+import { upsertRows } from '../database/writeRows';
+import { bookRecords } from './bookRecords';
+import { flagDuplicateNumbers } from './flagDuplicateNumbers';
+import { advanceRegisters, type AcknowledgementsByRegister } from './registerQueries';
+
+export interface BookingOutcome {
+  resultsById: Map<string, OperationResult>;
+  acknowledgements: AcknowledgementsByRegister;
+}
+
+async function loadKnownResults(
+  { db, clubId }: FestivalWrite,
+  operations: AdmittedOperation[],
+): Promise<Map<string, OperationResult>> {
+  const rows = await db
+    .selectFrom('operations')
+    .select(['id as operationId', 'refusal', 'flags'])
+    .where('clubId', '=', clubId)
+    .where(
+      isAnyOf(
+        'id',
+        operations.map((operation) => operation.id),
+      ),
+    )
+    .execute();
+  return new Map(rows.map((row) => [row.operationId, { ...row, isKnown: true }]));
+}
+
+/** Merges operations of one festival by id. Pushes, replication and the node's own writes all end here. */
+export async function bookOperations(write: FestivalWrite, operations: AdmittedOperation[]): Promise<BookingOutcome> {
+  const { db, clubId, festivalId } = write;
+  const resultsById = await loadKnownResults(write, operations);
+  const candidates = uniqBy(operations, (operation) => operation.id).filter((operation) => {
+    const known = resultsById.get(operation.id);
+    const wasAcceptedByOtherNode = write.sourceNodeId !== null && operation.refusal === null;
+    return !known || (known.refusal !== null && wasAcceptedByOtherNode);
+  });
+
+  const newOperations = await flagDuplicateNumbers(write, candidates);
+  await upsertRows(
+    db,
+    'operations',
+    ['id', 'clubId'],
+    newOperations.map((operation) => ({ ...operation, clubId, festivalId })),
+  );
+  for (const { id, records, refusal, flags } of newOperations) {
+    write.logChange({
+      festivalId,
+      entityType: 'operation',
+      entityId: id,
+      orderIds: uniq(records.flatMap(getOrderIds)),
+    });
+    resultsById.set(id, { operationId: id, isKnown: false, refusal, flags });
+  }
+  await bookRecords(
+    write,
+    newOperations.flatMap((operation) => stampRecords(operation, operation.registerId, operation.receivedAt)),
+  );
+
+  return { resultsById, acknowledgements: await advanceRegisters(write, operations) };
+}
