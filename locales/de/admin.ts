@@ -1,0 +1,6 @@
+import type * as en from '../en';
+
+export const admin: typeof en.admin = {
+  title: 'Admin',
+  menu: 'Speisekarte',
+};

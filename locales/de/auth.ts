@@ -1,0 +1,31 @@
+import type * as en from '../en';
+
+export const auth: typeof en.auth = {
+  tagline: 'Bestellen und kassieren auf eurem Vereinsfest.',
+  signIn: 'Anmelden',
+  sessionEnded:
+    'Du wurdest abgemeldet. Verkäufe auf diesem Handy bleiben erhalten und werden nach der Anmeldung gesendet.',
+  email: 'E-Mail',
+  emailPlaceholder: 'name@verein.example',
+  password: 'Passwort',
+  passwordHint: 'Mindestens 8 Zeichen',
+  showPassword: 'Passwort anzeigen',
+  hidePassword: 'Passwort verbergen',
+  newHere: 'Neu hier?',
+  registerTitle: 'Verein registrieren',
+  register: 'Registrieren',
+  alreadyRegistered: 'Schon registriert?',
+  clubName: 'Name des Vereins',
+  clubNamePlaceholder: 'Dein Verein',
+  forgotPassword: 'Passwort vergessen?',
+  forgotDescription: 'Wir schicken dir per E-Mail einen Code für ein neues.',
+  remembered: 'Wieder eingefallen?',
+  sendCode: 'Code senden',
+  resetTitle: 'Neues Passwort festlegen',
+  resetDescription: 'Gibt es zu dieser Adresse ein Konto, ist ein Code unterwegs. Er gilt 30 Minuten.',
+  code: 'Code',
+  newPassword: 'Neues Passwort',
+  saveAndSignIn: 'Speichern und anmelden',
+  noCode: 'Kein Code?',
+  requestAgain: 'Neuen anfordern',
+};

@@ -1,0 +1,31 @@
+import type * as en from '../en';
+
+export const errors: typeof en.errors = {
+  alreadyReversed: 'Diese Artikel sind schon storniert.',
+  amountTooLarge: 'Der Betrag muss unter einer Million Euro bleiben.',
+  editConflict: 'Jemand anderes hat das gerade geändert. Geh zurück und öffne es neu, um den Stand zu sehen.',
+  emailTaken: 'Mit dieser E-Mail-Adresse gibt es schon ein Konto.',
+  festivalClosed: 'Das Fest ist abgeschlossen und nimmt keine Bestellungen mehr an.',
+  forbidden: 'Deine Rolle erlaubt das nicht. Frag einen Admin deines Vereins.',
+  insufficientCash: 'Das Bargeld reicht nicht für Betrag und Trinkgeld.',
+  internal: 'Das hat nicht geklappt. Versuch es gleich noch einmal.',
+  invalidCredentials: 'E-Mail oder Passwort ist falsch.',
+  invalidInput: 'Diese Eingabe ist ungültig.',
+  invalidResetCode: 'Der Code ist falsch oder abgelaufen.',
+  lineNotOpen: 'Diese Artikel wurden gerade auf einem anderen Handy bezahlt oder geändert.',
+  linePaid:
+    'Bezahlte Artikel lassen sich nicht einfach stornieren. Mit einem Stornobeleg nimmst du sie zurück und zahlst das Geld aus.',
+  moduleDisabled: 'Diese Funktion ist für dieses Fest ausgeschaltet.',
+  noConnection: 'Keine Verbindung, versuch es noch einmal',
+  noteTooLong: 'Eine Notiz hat höchstens {{noteLength}} Zeichen.',
+  notFound: 'Das gibt es nicht oder nicht mehr.',
+  payloadTooLarge: 'Das ist zu viel auf einmal. Teile es auf.',
+  quantityTooLarge: 'In eine Bestellung passen höchstens {{quantity}} Stück je Artikel.',
+  rateLimited: 'Zu viele Versuche. Versuch es später noch einmal.',
+  storageFull: 'Nicht gespeichert: Der Speicher dieses Handys ist voll. Schaffe Platz und versuch es noch einmal.',
+  tooManyArticles: 'Ein Fest hat höchstens {{articlesPerFestival}} Artikel.',
+  tooManyLines: 'Eine Bestellung hat höchstens {{linesPerOrder}} Positionen. Sende sie in Teilen.',
+  tooManyReceiptLines: 'Ein Beleg hat höchstens {{linesPerReceipt}} Positionen. Kassiere den Tisch in Teilen.',
+  unauthorized: 'Bitte melde dich neu an.',
+  unexpected: 'Etwas ist schiefgelaufen. Bitte versuch es noch einmal.',
+};

@@ -1,0 +1,48 @@
+import type * as en from '../en';
+
+export const sync: typeof en.sync = {
+  statuses: {
+    connecting: 'Verbindet',
+    online: 'Live',
+    slow: 'Langsame Verbindung',
+    offline: 'Offline',
+    forbidden: 'Kein Zugang',
+    storageFull: 'Speicher voll',
+  },
+  freeStorage: 'Schaffe Platz auf diesem Handy',
+  keepWorking: 'Mach weiter. Alles wird hier gespeichert',
+  ordersQueued_one: '{{count}} Bestellung wartet',
+  ordersQueued_other: '{{count}} Bestellungen warten',
+  entriesQueued_one: '{{count}} Eintrag wartet',
+  entriesQueued_other: '{{count}} Einträge warten',
+  savedNotInKitchen: 'Gespeichert, noch nicht in der Küche',
+  savedHere: 'Gespeichert, wird automatisch gesendet',
+  notInKitchen: 'Noch nicht in der Küche',
+  refused: 'Nicht gebucht',
+  refusedCount_one: '{{count}} Eintrag wurde nicht gebucht',
+  refusedCount_other: '{{count}} Einträge wurden nicht gebucht',
+  seeWhy: 'Antippen für den Grund',
+  dismiss: 'Verstanden',
+  queueTitle: 'Noch nicht gesendet',
+  queueHint:
+    'Alles ist auf diesem Handy gespeichert und wird gesendet, sobald die Verbindung wieder steht. Sag der Küche bei eiligen Bestellungen Bescheid.',
+  tryNow: 'Jetzt versuchen',
+  allSent: 'Alles gesendet',
+  allSentHint: 'Auf diesem Handy wartet nichts.',
+  orderForTable: 'Bestellung für Tisch {{tableNo}}',
+  recordTypes: {
+    order: 'Bestellung',
+    lineReplacement: 'Geänderte Bestellung',
+    delivery: 'Ausgegeben',
+    deliveryUndo: 'Haken zurückgenommen',
+    cancellation: 'Storno',
+    tableMove: 'Tischwechsel',
+    receipt: 'Beleg',
+    shiftOpening: 'Schicht begonnen',
+  },
+  openingFestival: 'Fest wird geöffnet',
+  firstSyncMessage: 'Dieses Handy braucht einmal eine Verbindung, um das Fest zu laden.',
+  notMemberTitle: 'Du bist nicht im Team dieses Fests',
+  notMemberMessage:
+    'Bitte einen Admin, dich hinzuzufügen. Nicht gesendete Verkäufe bleiben auf diesem Handy, bis sich jemand aus dem Team anmeldet.',
+};

@@ -1,0 +1,4 @@
+export const admin = {
+  title: 'Admin',
+  menu: 'Menu',
+};

@@ -1,0 +1,32 @@
+export const festivals = {
+  title: 'Festivals',
+  create: 'Create festival',
+  emptyTitle: 'Create your first festival',
+  emptyMessage: 'A name and the dates are all it takes.',
+  noneTitle: 'No festival yet',
+  noneMessage: 'Ask an admin of your club to add you to one.',
+  staleList: 'No connection. Festivals that you opened before still work.',
+  comingUp: 'Coming up',
+  past: 'Past',
+  openAs: 'Open as {{roles}}',
+  statuses: {
+    planned: 'Planned',
+    active: 'Active',
+    closed: 'Closed',
+  },
+  newTitle: 'New festival',
+  namePlaceholder: 'Summer festival',
+  startDate: 'First day',
+  endDate: 'Last day',
+  mode: 'Operation mode',
+  modes: {
+    cloud: 'Cloud',
+    local: 'Local only',
+    hybrid: 'Hybrid',
+  },
+  modeDescriptions: {
+    cloud: 'Phones use the internet. Nothing to set up.',
+    local: 'A computer in the festival Wi-Fi. Needs no internet.',
+    hybrid: 'A computer on site, and the cloud steps in if it fails.',
+  },
+};

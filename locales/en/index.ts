@@ -1,0 +1,15 @@
+export { account } from './account';
+export { admin } from './admin';
+export { auth } from './auth';
+export { bill } from './bill';
+export { common } from './common';
+export { counter } from './counter';
+export { errors } from './errors';
+export { festivals } from './festivals';
+export { menu } from './menu';
+export { ordering } from './ordering';
+export { payment } from './payment';
+export { receipts } from './receipts';
+export { sync } from './sync';
+export { tables } from './tables';
+export { validation } from './validation';

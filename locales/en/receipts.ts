@@ -1,0 +1,17 @@
+export const receipts = {
+  giveChange: 'Give change',
+  paidExactly: 'Paid, no change',
+  payOut: 'Pay out',
+  nextTable: 'Next table',
+  remainingBill: 'Rest: {{amount}}',
+  createReversal: 'Create reversal receipt',
+  reversalHint: 'Take items back and return the money',
+  reverseTitle: 'Reverse receipt {{number}}',
+  reverseAndRefund: 'Reverse and pay out {{amount}}',
+  cancelLines: 'Cancel the items too',
+  cancelLinesHint: 'Otherwise they are unpaid on the table again.',
+  refundTip: 'Return the {{amount}} tip',
+  fullyReversed: 'Nothing left to reverse',
+  askCashier: 'Ask the cashier',
+  askCashierHint: 'You can reverse only your own receipts from your current shift.',
+};

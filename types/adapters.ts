@@ -1,0 +1,65 @@
+import type { CreateId } from '@wimpel/domain/common/schemas';
+import type { Clock } from '@wimpel/domain/common/time';
+import type { FestivalEvent } from '@wimpel/domain/sync/events';
+import type { ComponentType } from 'react';
+
+export interface SecureStorage {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+/** The subset of AsyncStorage that the app uses. Only `setItem` is atomic on both platforms. */
+export interface KeyValueStorage extends SecureStorage {
+  getAllKeys: () => Promise<readonly string[]>;
+  multiGet: (keys: string[]) => Promise<readonly [string, string | null][]>;
+  multiSet: (entries: [string, string][]) => Promise<void>;
+  multiRemove: (keys: string[]) => Promise<void>;
+}
+
+export interface RealtimeOptions {
+  serverUrl: string;
+  festivalId: string;
+  getAccessToken: () => Promise<string>;
+  onConnectionChange: () => void;
+  onEvent: (event: FestivalEvent) => void;
+}
+
+export interface RealtimeConnection {
+  /** Connects again if the server refused or closed the connection, which ends automatic reconnection. */
+  resume: () => void;
+  close: () => void;
+}
+
+/** What the services need. It is free of React, so tests and benchmarks run the real device code in Node. */
+export interface CoreAdapters {
+  serverUrl: string;
+  storage: KeyValueStorage;
+  secureStorage: SecureStorage;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  connectRealtime: (options: RealtimeOptions) => RealtimeConnection;
+  clock: Clock;
+  createId: CreateId;
+}
+
+export interface DatePickerProps {
+  label: string;
+  /** `yyyy-MM-dd` */
+  value: string;
+  minimumDate?: string;
+  onChange: (value: string) => void;
+  onClose: () => void;
+}
+
+export type HapticPattern = 'tap' | 'success' | 'error';
+
+export interface Adapters extends CoreAdapters {
+  /** Open while it is mounted. */
+  DatePicker: ComponentType<DatePickerProps>;
+  playHaptic: (pattern: HapticPattern) => void;
+  playNewOrderSound: () => void;
+  /** Keeps the screen on until the returned function is called. */
+  keepScreenAwake: () => () => void;
+  /** Must be called at module scope, because the system starts the task without mounting the app. */
+  registerBackgroundTask: (task: () => Promise<void>) => void;
+}
