@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { FestivalProvider } from '@/components/shell/FestivalProvider';
+import { HeaderlessStack } from '@/components/shell/HeaderlessStack';
+import { useSession } from '@/hooks/useSession';
+
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function FestivalLayout(): ReactElement | null {
+  const { account, festivalId } = useSession();
+  if (!account || !festivalId) return null;
+  return (
+    <FestivalProvider key={`${account.userId}/${festivalId}`} account={account} festivalId={festivalId}>
+      <HeaderlessStack />
+    </FestivalProvider>
+  );
+}

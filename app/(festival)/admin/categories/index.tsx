@@ -1,0 +1,1 @@
+export { CategoryListScreen as default } from '@/components/menu/CategoryListScreen';

@@ -1,0 +1,1 @@
+export { ClusterFormScreen as default } from '@/components/menu/ClusterFormScreen';

@@ -1,0 +1,1 @@
+export { FestivalPickerScreen as default } from '@/components/festivals/FestivalPickerScreen';

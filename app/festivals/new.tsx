@@ -1,0 +1,1 @@
+export { CreateFestivalScreen as default } from '@/components/festivals/CreateFestivalScreen';

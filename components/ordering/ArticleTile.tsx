@@ -1,0 +1,95 @@
+import type { MenuTile } from '@wimpel/domain/menu/buildMenu';
+import { compact } from 'es-toolkit';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { FoodIcon } from '@/components/ui/FoodIcon';
+import { Icon } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { Tile } from '@/components/ui/Tile';
+import { BRAND, RADIUS, SPACING } from '@/constants/theme';
+import { createStyles } from '@/contexts/ThemeContext';
+import { useCartCount } from '@/hooks/ordering/useCart';
+import { useFormatMoney } from '@/hooks/useLanguage';
+
+interface ArticleTileProps {
+  tableNo: number;
+  tile: MenuTile;
+  onPress: (tile: MenuTile) => void;
+  onLongPress: (tile: MenuTile) => void;
+}
+
+export const ArticleTile = memo(function ArticleTile({
+  tableNo,
+  tile,
+  onPress,
+  onLongPress,
+}: ArticleTileProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const formatMoney = useFormatMoney();
+  const cartCount = useCartCount(
+    tableNo,
+    tile.items.map((item) => item.id),
+  );
+
+  const [{ article, category }] = tile.items;
+  const prices = tile.items.filter((item) => !item.isSoldOut).map((item) => item.article.priceCents);
+  const isSoldOut = prices.length === 0;
+
+  function formatPrice(): string {
+    if (isSoldOut) return t('ordering.soldOut');
+    const amount = formatMoney(Math.min(...prices));
+    return new Set(prices).size > 1 ? t('ordering.fromPrice', { amount }) : amount;
+  }
+
+  return (
+    <Tile
+      aria-label={compact([
+        tile.label,
+        formatPrice(),
+        cartCount > 0 && t('ordering.inCart', { total: cartCount }),
+      ]).join(', ')}
+      isSelected={cartCount > 0}
+      onPress={() => onPress(tile)}
+      onLongPress={() => onLongPress(tile)}
+      style={[styles.tile, isSoldOut && styles.soldOut]}
+    >
+      <Row align="flex-start" justify="space-between" gap="none">
+        <FoodIcon icon={article.icon} tone={isSoldOut ? 'gray' : category.color} />
+        {cartCount > 0 ? (
+          <View style={styles.badge}>
+            <Text variant="strong" weight="bold" color="onPrimary" maxScale={1.4}>
+              {cartCount}
+            </Text>
+          </View>
+        ) : (
+          tile.isCluster && <Icon name="layers-outline" size={20} color="muted" />
+        )}
+      </Row>
+      <View>
+        <Text variant="strong" color={isSoldOut ? 'muted' : 'text'}>
+          {tile.label}
+        </Text>
+        <Text variant="caption" weight="medium" color="muted">
+          {formatPrice()}
+        </Text>
+      </View>
+    </Tile>
+  );
+});
+
+const useStyles = createStyles((colors) => ({
+  tile: { minHeight: 108, justifyContent: 'space-between', gap: SPACING.sm },
+  soldOut: { borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: colors.page, boxShadow: [] },
+  badge: {
+    minWidth: 28,
+    minHeight: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 6,
+    borderRadius: RADIUS.pill,
+    backgroundColor: BRAND.primary,
+  },
+}));

@@ -1,0 +1,67 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BottomBar } from '@/components/ui/BottomBar';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
+import { Row } from '@/components/ui/Layout';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import { SidePanel } from '@/components/ui/SidePanel';
+import type { PaymentState } from '@/hooks/bill/usePayment';
+import { useFormatMoney } from '@/hooks/useLanguage';
+import { useLayout } from '@/hooks/useLayout';
+import { PaymentControls } from './PaymentControls';
+
+interface PaymentLayoutProps {
+  payment: PaymentState;
+  /** What is being paid. */
+  children: ReactNode;
+}
+
+/** Puts the payment beside the bill, in a panel below it, or after it on short screens. */
+export function PaymentLayout({ payment, children }: PaymentLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const { isWide, isShort } = useLayout();
+  const amount = useFormatMoney()(payment.dueCents);
+  const controls = <PaymentControls payment={payment} />;
+  // The button sits where "Send & pay" was, and another device can change the total at any moment.
+  const payButton = (
+    <DoubleTapGuard resetKey={payment.totalCents}>
+      <Button
+        variant="confirm"
+        icon="checkmark"
+        label={t('payment.take', { amount })}
+        isDisabled={!payment.canPay}
+        onPress={payment.pay}
+      />
+    </DoubleTapGuard>
+  );
+
+  if (isWide) {
+    return (
+      <Row fills gap="none" align="stretch">
+        <ScrollBody>{children}</ScrollBody>
+        <SidePanel>
+          <ScrollBody footer={payButton}>{controls}</ScrollBody>
+        </SidePanel>
+      </Row>
+    );
+  }
+  if (isShort) {
+    return (
+      <ScrollBody footer={payButton}>
+        {children}
+        <Card>{controls}</Card>
+      </ScrollBody>
+    );
+  }
+  return (
+    <>
+      <ScrollBody>{children}</ScrollBody>
+      <BottomBar isPanel>
+        {controls}
+        {payButton}
+      </BottomBar>
+    </>
+  );
+}

@@ -1,0 +1,96 @@
+import { calculateDueCents } from '@wimpel/domain/orders/tables';
+import { buildReceiptLayout } from '@wimpel/domain/receipts/buildReceiptLayout';
+import { getUnreversedQty } from '@wimpel/domain/receipts/reversedQuantities';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FestivalScreen } from '@/components/shell/FestivalScreen';
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/ButtonRow';
+import { ListCard } from '@/components/ui/Card';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
+import { IconButton } from '@/components/ui/IconButton';
+import { IconCircle } from '@/components/ui/IconCircle';
+import { ListRow } from '@/components/ui/ListRow';
+import { ScrollBody } from '@/components/ui/ScrollBody';
+import type { ReceiptDetails } from '@/hooks/receipts/useReceipt';
+import { useTableLines } from '@/hooks/tables/useTableLines';
+import { useFormatMoney, useLanguage } from '@/hooks/useLanguage';
+import { CashInstruction } from './CashInstruction';
+import { ReceiptCard } from './ReceiptCard';
+
+function NextSteps({ tableNo }: { tableNo: number | null }): ReactElement {
+  const { t } = useTranslation();
+  const formatMoney = useFormatMoney();
+  const dueCents = calculateDueCents(useTableLines(tableNo ?? 0));
+  const nextTable: ButtonProps = { label: t('receipts.nextTable'), onPress: () => router.dismissTo('/') };
+  const remainingBill: ButtonProps = {
+    label: t('receipts.remainingBill', { amount: formatMoney(dueCents) }),
+    onPress: () => router.dismissTo(`/table/${tableNo}/bill`),
+  };
+
+  return (
+    <DoubleTapGuard>
+      {dueCents > 0 ? (
+        <ButtonRow secondary={nextTable} primary={remainingBill} />
+      ) : (
+        <Button {...nextTable} trailingIcon="arrow-forward" />
+      )}
+    </DoubleTapGuard>
+  );
+}
+
+export function ReceiptScreen({ receipt, reversals }: ReceiptDetails): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const isNew = useLocalSearchParams().isNew === 'true';
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const layout = buildReceiptLayout(receipt, language);
+  const isReversible = receipt.lines.some((line) => getUnreversedQty(receipt, line.lineId, reversals) > 0);
+
+  return (
+    <FestivalScreen
+      title={layout.title}
+      subtitle={layout.subtitle}
+      actions={
+        isReversible && (
+          <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={() => setIsMenuOpen(true)} />
+        )
+      }
+    >
+      <ScrollBody footer={isNew && <NextSteps tableNo={receipt.tableNo} />}>
+        {isNew && <CashInstruction receipt={receipt} />}
+        <ReceiptCard layout={layout} />
+        {reversals.length > 0 && (
+          <ListCard>
+            {reversals.map((reversal) => (
+              <ListRow
+                key={reversal.id}
+                title={buildReceiptLayout(reversal, language).title}
+                subtitle={reversal.reversal?.reason}
+                leading={<IconCircle icon="arrow-undo" tone="red" />}
+                onPress={() => router.push(`/receipt/${reversal.id}`)}
+              />
+            ))}
+          </ListCard>
+        )}
+      </ScrollBody>
+      {isMenuOpen && (
+        <ActionSheet
+          title={layout.title}
+          actions={[
+            {
+              label: t('receipts.createReversal'),
+              description: t('receipts.reversalHint'),
+              icon: 'arrow-undo',
+              tone: 'red',
+              onPress: () => router.navigate(`/receipt/${receipt.id}/reverse`),
+            },
+          ]}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </FestivalScreen>
+  );
+}

@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { QueueBanner } from '@/components/sync/QueueBanner';
+
+/** Everything that must reach the user on whichever screen is open. */
+export function FestivalBanners(): ReactElement {
+  return <QueueBanner />;
+}

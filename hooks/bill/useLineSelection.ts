@@ -1,0 +1,31 @@
+import type { LineSelection, LineState } from '@wimpel/domain/orders/orderState';
+import { useState } from 'react';
+
+export interface LineSelectionState {
+  selections: LineSelection[];
+  isAllSelected: boolean;
+  getSelectedQty: (line: LineState) => number;
+  setSelectedQty: (line: LineState, qty: number) => void;
+  toggleAll: () => void;
+}
+
+/** Starts with everything selected. After the first manual choice, lines that arrive later stay unselected. */
+export function useLineSelection(dueLines: LineState[]): LineSelectionState {
+  const [qtyByLineId, setQtyByLineId] = useState<Record<string, number> | 'all'>('all');
+  const getSelectedQty = (line: LineState): number =>
+    qtyByLineId === 'all' ? line.unpaidQty : Math.min(qtyByLineId[line.id] ?? 0, line.unpaidQty);
+  const selections = dueLines.map((line) => ({ line, qty: getSelectedQty(line) })).filter(({ qty }) => qty > 0);
+  const isAllSelected = dueLines.every((line) => getSelectedQty(line) === line.unpaidQty);
+
+  return {
+    selections,
+    isAllSelected,
+    getSelectedQty,
+    setSelectedQty: ({ id }, qty) =>
+      setQtyByLineId({
+        ...Object.fromEntries(selections.map((selection) => [selection.line.id, selection.qty])),
+        [id]: qty,
+      }),
+    toggleAll: () => setQtyByLineId(isAllSelected ? {} : 'all'),
+  };
+}

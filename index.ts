@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+import { createApp } from '@/createApp';
+import { createNativeAdapters } from '@/services/native/createNativeAdapters';
+
+const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
+if (!serverUrl) throw new Error('EXPO_PUBLIC_SERVER_URL must be set when the app is built');
+
+registerRootComponent(createApp(createNativeAdapters(serverUrl)).App);
