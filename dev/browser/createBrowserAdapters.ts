@@ -1,0 +1,29 @@
+import { noop } from 'es-toolkit';
+import { Asset } from 'expo-asset';
+import { v4 as createUuid } from 'uuid';
+import { connectSocket } from '@/services/sync/connectSocket';
+import type { Adapters } from '@/types/adapters';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { createBrowserStorage } from './createBrowserStorage';
+
+function playNewOrderSound(): void {
+  // A browser refuses sound until the user has touched the page.
+  new Audio(Asset.fromModule(require('@/assets/sounds/new-order.wav')).uri).play().catch(noop);
+}
+
+export function createBrowserAdapters(serverUrl: string): Adapters {
+  return {
+    serverUrl,
+    storage: createBrowserStorage('storage'),
+    secureStorage: createBrowserStorage('secure'),
+    fetch: (url, init) => fetch(url, init),
+    connectRealtime: connectSocket,
+    clock: Date,
+    createId: () => createUuid(),
+    DatePicker: BrowserDatePicker,
+    playHaptic: noop,
+    playNewOrderSound,
+    keepScreenAwake: () => noop,
+    registerBackgroundTask: noop,
+  };
+}

@@ -1,0 +1,24 @@
+import { createServer, type Server } from '@wimpel/server/createServer';
+import demoAccounts from '../demo-accounts.json';
+import { seedDemoClub } from '../demo/seedDemoClub';
+import { FakeMailer } from '../fakes/FakeMailer';
+import { createDevDependencies } from './createDevDependencies';
+import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases';
+
+export const DEV_SERVER_PORT = Number(process.env.PORT ?? 3000);
+
+export async function startDevServer(): Promise<Server> {
+  await createDatabaseIfMissing(DEV_DATABASE_URL);
+  const server = await createServer({
+    ...createDevDependencies(DEV_DATABASE_URL),
+    mailer: new FakeMailer(({ to, subject, text }) => console.log(`\nE-mail to ${to}: ${subject}\n${text}\n`)),
+  });
+  await seedDemoClub(server.context);
+  // All interfaces, so that a phone in the same Wi-Fi reaches it.
+  await server.app.listen({ host: '0.0.0.0', port: DEV_SERVER_PORT });
+
+  console.log(`\nServer: http://localhost:${DEV_SERVER_PORT}\nLogins:`);
+  for (const { role, email, password } of demoAccounts)
+    console.log(`  ${role.padEnd(8)} ${email.padEnd(26)} ${password}`);
+  return server;
+}
