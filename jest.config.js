@@ -1,0 +1,26 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  'uuid',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/phone/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/setup.ts'],
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+    transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      // The mock that expo-router's testing library installs lacks functions that the app's libraries call.
+      '^react-native-worklets$': 'react-native-worklets/src/mock',
+    },
+  })),
+};

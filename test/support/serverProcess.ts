@@ -1,0 +1,27 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+
+/** Starts the real server as a child process on loopback, for tests that kill it and for benchmarks. */
+export async function startServerProcess(options) {
+  const child = fork(path.join(__dirname, 'serverProcessEntry.ts'), [JSON.stringify({ port: 0, ...options })], {
+    execArgv: ['--require', 'tsx/cjs'],
+  });
+  const exited = once(child, 'exit');
+  const [url] = await Promise.race([once(child, 'message'), exited]);
+  if (typeof url !== 'string') throw new Error(`server process exited with code ${child.exitCode}`);
+
+  return {
+    url,
+    port: Number(new URL(url).port),
+    child,
+    async getMemoryUsage() {
+      child.send('memoryUsage');
+      return (await once(child, 'message'))[0];
+    },
+    async kill(signal = 'SIGKILL') {
+      child.kill(signal);
+      await exited;
+    },
+  };
+}
