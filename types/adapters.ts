@@ -51,11 +51,33 @@ export interface DatePickerProps {
   onClose: () => void;
 }
 
+export interface QrCameraProps {
+  onScan: (text: string) => void;
+  onDeniedChange: (isDenied: boolean) => void;
+}
+
+export interface PdfDocument {
+  fileName: string;
+  html: string;
+}
+
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  /** A string is written as UTF-8. */
+  content: string | Uint8Array;
+}
+
 export type HapticPattern = 'tap' | 'success' | 'error';
 
 export interface Adapters extends CoreAdapters {
   /** Open while it is mounted. */
   DatePicker: ComponentType<DatePickerProps>;
+  /** Fills its parent, and asks for the camera permission when it is mounted. */
+  QrCamera: ComponentType<QrCameraProps>;
+  openSystemSettings: () => void;
+  sharePdf: (document: PdfDocument) => Promise<void>;
+  shareFile: (file: SharedFile) => Promise<void>;
   playHaptic: (pattern: HapticPattern) => void;
   playNewOrderSound: () => void;
   /** Keeps the screen on until the returned function is called. */

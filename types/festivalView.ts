@@ -5,6 +5,7 @@ import type { RegisterContext, RegisterState } from '@wimpel/domain/registers/re
 import type { SettingsIndex } from '@wimpel/domain/settings/settingsIndex';
 import type { Operation, Refusal } from '@wimpel/domain/sync/operation';
 import type { ImmutableRecord } from '@wimpel/domain/sync/records';
+import type { FestivalTotals } from '@wimpel/domain/sync/totals';
 
 /** `forbidden`: the node answers, but the user has no role at the festival. */
 export type ConnectionStatus = 'connecting' | 'online' | 'slow' | 'offline' | 'forbidden' | 'storageFull';
@@ -20,6 +21,8 @@ export interface FestivalView {
   menu: Menu;
   roles: Role[];
   orders: OrderState[];
+  /** As of the last pull, so without the operations in `queue`. */
+  totals: FestivalTotals;
   registerId: string;
   register: RegisterState;
   /** The operations that no node has acknowledged, oldest first. */

@@ -2,7 +2,7 @@ import type { Language } from '@wimpel/domain/accounts/authSchemas';
 import { formatMoney } from '@wimpel/domain/formatting/formatMoney';
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
-import { validation } from '@/locales/en/validation';
+import type { validation } from '@/locales/en/validation';
 
 /** Translates a zod issue. A custom issue names its message in `params.reason`. */
 export function getIssueMessage(issue: z.core.$ZodRawIssue, t: TFunction, language: Language): string {

@@ -8,10 +8,14 @@ import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
+import { getLongestWordLength } from '@/components/ui/useMinLabelWidth';
 import { BRAND, RADIUS, SPACING } from '@/constants/theme';
 import { createStyles } from '@/contexts/ThemeContext';
 import { useCartCount } from '@/hooks/ordering/useCart';
 import { useFormatMoney } from '@/hooks/useLanguage';
+
+/** A longer word fits the narrowest tile only in a smaller size. */
+const MAX_WORD_LENGTH = 10;
 
 interface ArticleTileProps {
   tableNo: number;
@@ -69,7 +73,11 @@ export const ArticleTile = memo(function ArticleTile({
         )}
       </Row>
       <View>
-        <Text variant="strong" color={isSoldOut ? 'muted' : 'text'}>
+        <Text
+          variant={getLongestWordLength(tile.label) > MAX_WORD_LENGTH ? 'caption' : 'strong'}
+          weight="semibold"
+          color={isSoldOut ? 'muted' : 'text'}
+        >
           {tile.label}
         </Text>
         <Text variant="caption" weight="medium" color="muted">

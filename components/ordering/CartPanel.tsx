@@ -26,14 +26,14 @@ export function CartPanel({ tableNo }: TableProps): ReactElement {
   const { isWide } = useLayout();
   const { units, totalCents } = useCart(tableNo);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [editedLine, setEditedLine] = useState<DraftLine | null>(null);
+  const [edit, setEdit] = useState<{ line: DraftLine; initialQty: number } | null>(null);
   const total = useFormatMoney()(totalCents);
   const itemCount = t('common.itemCount', { count: units.length });
-  const cartLines = <CartLines tableNo={tableNo} onEdit={setEditedLine} />;
+  const cartLines = <CartLines tableNo={tableNo} onEdit={(line) => setEdit({ line, initialQty: line.qty })} />;
 
   const bar = (
     <BottomBar>
-      <LastUnitRow tableNo={tableNo} />
+      <LastUnitRow tableNo={tableNo} onEdit={(line) => setEdit({ line, initialQty: 1 })} />
       <Touchable
         aria-label={`${t('ordering.cart')}, ${itemCount}, ${total}`}
         hitSlop={SPACING.xs}
@@ -63,20 +63,13 @@ export function CartPanel({ tableNo }: TableProps): ReactElement {
       ) : (
         bar
       )}
-      {isSheetOpen && !editedLine && (
+      {isSheetOpen && !edit && (
         <Sheet title={t('ordering.cart')} subtitle={`${itemCount} · ${total}`} onClose={() => setIsSheetOpen(false)}>
           {cartLines}
           <Button label={t('common.done')} onPress={() => setIsSheetOpen(false)} />
         </Sheet>
       )}
-      {editedLine && (
-        <CartLineSheet
-          tableNo={tableNo}
-          line={editedLine}
-          initialQty={editedLine.qty}
-          onClose={() => setEditedLine(null)}
-        />
-      )}
+      {edit && <CartLineSheet tableNo={tableNo} {...edit} onClose={() => setEdit(null)} />}
     </>
   );
 }

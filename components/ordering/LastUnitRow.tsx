@@ -1,8 +1,8 @@
 import { getLineKey, hasNotePreset, toggleNotePreset } from '@wimpel/domain/orders/cart';
-import { useState, type ReactElement } from 'react';
+import type { DraftLine } from '@wimpel/domain/orders/createOrder';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { TableProps } from '@/components/tables/TableRoute';
 import { Chip } from '@/components/ui/Chip';
 import { ChipScroller } from '@/components/ui/ChipScroller';
 import { IconButton } from '@/components/ui/IconButton';
@@ -10,14 +10,17 @@ import { Text } from '@/components/ui/Text';
 import { BAR_MAX_SCALE, SPACING } from '@/constants/theme';
 import { useMenu } from '@/hooks/festival/useFestivalView';
 import { useCart, useUpdateCart } from '@/hooks/ordering/useCart';
-import { CartLineSheet } from './CartLineSheet';
+
+interface LastUnitRowProps {
+  tableNo: number;
+  onEdit: (line: DraftLine) => void;
+}
 
 /** Undo and note presets for the unit that was tapped last. Its height never changes, so the grid never moves. */
-export function LastUnitRow({ tableNo }: TableProps): ReactElement {
+export function LastUnitRow({ tableNo, onEdit }: LastUnitRowProps): ReactElement {
   const { t } = useTranslation();
   const { units, lines } = useCart(tableNo);
   const updateCart = useUpdateCart(tableNo);
-  const [isEditing, setIsEditing] = useState(false);
   const unit = units.at(-1);
   const item = useMenu().itemsById[unit?.articleId ?? ''];
   const line = unit && lines.find((candidate) => getLineKey(candidate) === getLineKey(unit));
@@ -50,11 +53,8 @@ export function LastUnitRow({ tableNo }: TableProps): ReactElement {
             onPress={() => updateCart((cart) => toggleNotePreset(cart, preset))}
           />
         ))}
-        {line && <Chip icon="create-outline" label={t('ordering.note')} onPress={() => setIsEditing(true)} />}
+        {line && <Chip icon="create-outline" label={t('ordering.note')} onPress={() => onEdit(line)} />}
       </ChipScroller>
-      {isEditing && line && (
-        <CartLineSheet tableNo={tableNo} line={line} initialQty={1} onClose={() => setIsEditing(false)} />
-      )}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { BottomBar } from '@/components/ui/BottomBar';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -7,6 +8,7 @@ import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Row } from '@/components/ui/Layout';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SidePanel } from '@/components/ui/SidePanel';
+import { BAR_MAX_SCALE, SPACING } from '@/constants/theme';
 import type { PaymentState } from '@/hooks/bill/usePayment';
 import { useFormatMoney } from '@/hooks/useLanguage';
 import { useLayout } from '@/hooks/useLayout';
@@ -29,6 +31,7 @@ export function PaymentLayout({ payment, children }: PaymentLayoutProps): ReactE
     <DoubleTapGuard resetKey={payment.totalCents}>
       <Button
         variant="confirm"
+        maxScale={BAR_MAX_SCALE}
         icon="checkmark"
         label={t('payment.take', { amount })}
         isDisabled={!payment.canPay}
@@ -51,7 +54,7 @@ export function PaymentLayout({ payment, children }: PaymentLayoutProps): ReactE
     return (
       <ScrollBody footer={payButton}>
         {children}
-        <Card>{controls}</Card>
+        <Card style={styles.fullWidthCard}>{controls}</Card>
       </ScrollBody>
     );
   }
@@ -65,3 +68,7 @@ export function PaymentLayout({ payment, children }: PaymentLayoutProps): ReactE
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  fullWidthCard: { marginHorizontal: -SPACING.gutter },
+});

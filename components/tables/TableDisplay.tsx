@@ -8,6 +8,8 @@ import { useTableLines } from '@/hooks/tables/useTableLines';
 import { useFormatMoney } from '@/hooks/useLanguage';
 import type { TableProps } from './TableRoute';
 
+const LARGE_BALANCE_CENTS = 100_000;
+
 /** The typed table number, which is 0 before the first digit, and that table's open balance. */
 export function TableDisplay({ tableNo }: TableProps): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +31,11 @@ export function TableDisplay({ tableNo }: TableProps): ReactElement {
           {t(tableNo > 0 ? 'tables.openBalance' : 'tables.enterNumber')}
         </Text>
         {tableNo > 0 && (
-          <Text variant="amountLarge" color={dueCents > 0 ? 'green' : 'muted'} maxScale={1}>
+          <Text
+            variant={dueCents < LARGE_BALANCE_CENTS ? 'amountLarge' : 'amount'}
+            color={dueCents > 0 ? 'green' : 'muted'}
+            maxScale={1}
+          >
             {formatMoney(dueCents)}
           </Text>
         )}

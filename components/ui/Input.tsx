@@ -57,7 +57,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.input,
   },
   focused: { borderColor: BRAND.primary, boxShadow: `0 0 0 1px ${BRAND.primary}` },
-  invalid: { borderColor: colors.tones.red.text },
+  invalid: { borderColor: colors.tones.red.text, boxShadow: `0 0 0 1px ${colors.tones.red.text}` },
   leading: { paddingLeft: SPACING.md },
   input: {
     flex: 1,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Line, Svg } from 'react-native-svg';
+import { BAR_MAX_SCALE } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
 import { Row } from './Layout';
 import { Text, type ForegroundColor } from './Text';
@@ -13,9 +14,9 @@ interface LeaderRowProps {
 
 /** A label and an amount joined by a dashed line. The line is SVG, because iOS cannot dash a single border. */
 export function LeaderRow({ label, amount, amountColor }: LeaderRowProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   return (
-    <Row accessible align="flex-end" gap="xs">
+    <Row accessible wraps={fontScale > BAR_MAX_SCALE} align="flex-end" justify="flex-end" gap="xs">
       <Text style={styles.label}>{label}</Text>
       <View style={styles.leader}>
         <Svg width="100%" height={1}>

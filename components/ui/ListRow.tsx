@@ -1,13 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
-import { useTheme } from '@/contexts/ThemeContext';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text, type ForegroundColor } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
-
-const MIN_TEXT_WIDTH = 100;
+import { useMinLabelWidth } from './useMinLabelWidth';
 
 interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label'> {
   title: string;
@@ -32,12 +30,12 @@ export function ListRow({
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
-  const { fontScale } = useTheme();
+  const minTitleWidth = useMinLabelWidth(title);
   const content = (
     <>
       {leading}
       <Row fills wraps gap="xs">
-        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+        <View style={[styles.text, { flexBasis: minTitleWidth }]}>
           <Text variant="strong" color={titleColor}>
             {title}
           </Text>

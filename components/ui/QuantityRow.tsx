@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACING } from '@/constants/theme';
-import { useTheme } from '@/contexts/ThemeContext';
 import { CheckMark } from './CheckMark';
 import { Column, Row } from './Layout';
 import { Stepper } from './Stepper';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useMinLabelWidth } from './useMinLabelWidth';
 
-const MIN_LABEL_WIDTH = 140;
+const CHECK_MARK_WIDTH = 40;
 
 interface QuantityRowProps {
   name: string;
@@ -23,7 +23,7 @@ interface QuantityRowProps {
 
 /** Selects all, none or some of a line's units. */
 export function QuantityRow({ name, details, amount, value, max, onChange, action }: QuantityRowProps): ReactElement {
-  const { fontScale } = useTheme();
+  const minLabelWidth = CHECK_MARK_WIDTH + useMinLabelWidth(name);
   const isChecked = value > 0;
   return (
     <Row wraps gap="none" justify="flex-end">
@@ -31,7 +31,7 @@ export function QuantityRow({ name, details, amount, value, max, onChange, actio
         role="checkbox"
         aria-checked={isChecked}
         onPress={() => onChange(isChecked ? 0 : max)}
-        style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}
+        style={[styles.label, { flexBasis: minLabelWidth }]}
       >
         <CheckMark isChecked={isChecked} />
         <Column fills gap="none" align="flex-start">

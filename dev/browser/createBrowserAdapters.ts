@@ -4,7 +4,9 @@ import { v4 as createUuid } from 'uuid';
 import { connectSocket } from '@/services/sync/connectSocket';
 import type { Adapters } from '@/types/adapters';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { BrowserQrCamera } from './BrowserQrCamera';
 import { createBrowserStorage } from './createBrowserStorage';
+import { shareFile, sharePdf } from './documentSharing';
 
 function playNewOrderSound(): void {
   // A browser refuses sound until the user has touched the page.
@@ -21,6 +23,10 @@ export function createBrowserAdapters(serverUrl: string): Adapters {
     clock: Date,
     createId: () => createUuid(),
     DatePicker: BrowserDatePicker,
+    QrCamera: BrowserQrCamera,
+    openSystemSettings: noop,
+    sharePdf,
+    shareFile,
     playHaptic: noop,
     playNewOrderSound,
     keepScreenAwake: () => noop,

@@ -6,6 +6,7 @@ export const API_ERROR_STATUS = {
   unauthorized: 401,
   forbidden: 403,
   moduleDisabled: 403,
+  wrongPassword: 403,
   notFound: 404,
   emailTaken: 409,
   editConflict: 409,

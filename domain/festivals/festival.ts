@@ -30,6 +30,8 @@ export const createFestivalRequestSchema = festivalSchema
     params: { reason: 'endBeforeStart' },
   });
 
+export const festivalStatusRequestSchema = z.object({ status: festivalSchema.shape.status.exclude(['planned']) });
+
 export type Festival = z.infer<typeof festivalSchema>;
 export type ModuleName = z.infer<typeof moduleNameSchema>;
 export type OperationMode = z.infer<typeof operationModeSchema>;

@@ -4,6 +4,7 @@ import { idSchema } from '../common/schemas';
 import type { Setting } from '../settings/setting';
 import { operationKeySchema, type OperationFlag, type Refusal } from './operation';
 import type { OrderBundle } from './records';
+import type { FestivalTotals } from './totals';
 
 /** The envelope only. `admitOperations` validates the content of each operation. */
 export const pushRequestSchema = z.object({
@@ -54,6 +55,8 @@ export interface PullResponse {
   acknowledged: Acknowledgement;
   settings: Setting[];
   orders: OrderBundle[];
+  /** `null` if nothing changed or more pages follow. */
+  totals: FestivalTotals | null;
 }
 
 export interface HealthResponse {

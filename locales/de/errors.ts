@@ -28,4 +28,5 @@ export const errors: typeof en.errors = {
   tooManyReceiptLines: 'Ein Beleg hat höchstens {{linesPerReceipt}} Positionen. Kassiere den Tisch in Teilen.',
   unauthorized: 'Bitte melde dich neu an.',
   unexpected: 'Etwas ist schiefgelaufen. Bitte versuch es noch einmal.',
+  wrongPassword: 'Das Passwort ist falsch.',
 };

@@ -27,7 +27,7 @@ export const ordering: typeof en.ordering = {
   ownUse: 'Eigenverbrauch',
   ownUseHint: 'Für Helfer, ohne Berechnung',
   send: 'Senden',
-  sendAndPay: 'Senden & kassieren',
+  sendAndPay: 'Kassieren',
   sent: 'Bestellung für Tisch {{tableNo}} gesendet',
   savedOffline: 'Tisch {{tableNo}} gespeichert. Noch nicht in der Küche',
 };

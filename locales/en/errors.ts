@@ -25,4 +25,5 @@ export const errors = {
   tooManyReceiptLines: 'A receipt has at most {{linesPerReceipt}} lines. Settle the table in parts.',
   unauthorized: 'Please sign in again.',
   unexpected: 'Something went wrong. Please try again.',
+  wrongPassword: 'The password is wrong.',
 };

@@ -10,6 +10,7 @@ export { menu } from './menu';
 export { ordering } from './ordering';
 export { payment } from './payment';
 export { receipts } from './receipts';
+export { scanner } from './scanner';
 export { sync } from './sync';
 export { tables } from './tables';
 export { validation } from './validation';

@@ -7,6 +7,7 @@ import { getLogHead, listChangesAfter } from '../changes/changeQueries';
 import { loadChangedSettings } from '../changes/loadChangedSettings';
 import { loadOrderBundles } from '../orders/orderQueries';
 import { createUnknownCursorError, decodeCursor, encodeCursor, type Cursor } from './cursor';
+import { loadTotals } from './loadTotals';
 import { readSnapshotPage } from './readSnapshotPage';
 import { getAcknowledgement } from './registerQueries';
 
@@ -61,5 +62,6 @@ export async function pullChanges(
     acknowledged: registerId ? await getAcknowledgement(member, registerId) : EMPTY_ACKNOWLEDGEMENT,
     settings: page.settings.filter((setting) => isSettingVisible(setting, member)),
     orders: page.orders,
+    totals: page.hasMore || isEqual(page.cursor, cursor) ? null : await loadTotals(member),
   };
 }

@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
+import { openSettings } from 'expo-linking';
 import { connectSocket } from '@/services/sync/connectSocket';
 import type { Adapters } from '@/types/adapters';
+import { shareFile, sharePdf } from './documentSharing';
 import { keepScreenAwake, playHaptic, playNewOrderSound } from './feedback';
 import { NativeDatePicker } from './NativeDatePicker';
+import { NativeQrCamera } from './NativeQrCamera';
 import { registerBackgroundTask } from './registerBackgroundTask';
 import { secureStorage } from './secureStorage';
 
@@ -17,6 +20,10 @@ export function createNativeAdapters(serverUrl: string): Adapters {
     clock: Date,
     createId: () => randomUUID().toLowerCase(),
     DatePicker: NativeDatePicker,
+    QrCamera: NativeQrCamera,
+    openSystemSettings: () => void openSettings(),
+    sharePdf,
+    shareFile,
     playHaptic,
     playNewOrderSound,
     keepScreenAwake,

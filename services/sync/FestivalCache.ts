@@ -1,4 +1,5 @@
 import type { PullResponse } from '@wimpel/domain/sync/protocol';
+import type { FestivalTotals } from '@wimpel/domain/sync/totals';
 import { Mutex } from 'async-mutex';
 import { readJson, writeJson } from '@/services/storage/jsonStorage';
 import type { KeyValueStorage } from '@/types/adapters';
@@ -8,6 +9,7 @@ import { SettingsCache } from './SettingsCache';
 export interface Checkpoint extends Pick<PullResponse, 'cursor' | 'version'> {
   /** Pulls are filtered by user, so another user starts from a snapshot. */
   userId: string;
+  totals: FestivalTotals;
 }
 
 /** What the device has pulled of one festival. Stored data is never behind the stored checkpoint. */

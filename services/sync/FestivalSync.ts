@@ -136,8 +136,9 @@ export class FestivalSync {
     return page;
   }
 
-  private setCheckpoint({ cursor, version }: PullResponse): void {
-    this.replica.cache.checkpoint = { cursor, version, userId: this.replica.identity.userId };
+  private setCheckpoint({ cursor, version, totals }: PullResponse): void {
+    const { cache, identity, view } = this.replica;
+    cache.checkpoint = { cursor, version, userId: identity.userId, totals: totals ?? view.totals };
     this.replica.updateView();
   }
 

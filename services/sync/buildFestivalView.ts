@@ -2,6 +2,7 @@ import type { RoleGrant } from '@wimpel/domain/accounts/accountSettings';
 import { getActiveRoles } from '@wimpel/domain/accounts/permissions';
 import { buildMenu } from '@wimpel/domain/menu/buildMenu';
 import type { SettingsIndex } from '@wimpel/domain/settings/settingsIndex';
+import { EMPTY_TOTALS } from '@wimpel/domain/sync/totals';
 import type { ConnectionStatus, FestivalView } from '@/types/festivalView';
 import type { FestivalCache } from './FestivalCache';
 import type { RegisterDirectory } from './RegisterDirectory';
@@ -45,6 +46,7 @@ export function buildFestivalView(
       : buildMenu(settings, settings.festival[identity.festivalId]?.modules.deposit ?? false),
     roles: reuseIfEqual(getActiveRoles(listOwnGrants(settings, identity.userId), identity.festivalId), previous?.roles),
     orders: reuseIfEqual(cache.orders.listStates(), previous?.orders),
+    totals: cache.checkpoint?.totals ?? previous?.totals ?? EMPTY_TOTALS,
     registerId: activeRegister.identity.registerId,
     register: activeRegister.log.registerState,
     queue: reuseIfEqual(

@@ -1,0 +1,28 @@
+import { File, Paths } from 'expo-file-system';
+import { printToFileAsync } from 'expo-print';
+import { shareAsync } from 'expo-sharing';
+import { PAGE_MARGIN_POINTS } from '@/services/documents/createPdfDocument';
+import type { PdfDocument, SharedFile } from '@/types/adapters';
+
+const A4_POINTS = { width: 595, height: 842 };
+
+export async function shareFile({ fileName, mimeType, content }: SharedFile): Promise<void> {
+  const file = new File(Paths.cache, fileName);
+  file.create({ overwrite: true });
+  file.write(content);
+  await shareAsync(file.uri, { mimeType });
+}
+
+export async function sharePdf({ fileName, html }: PdfDocument): Promise<void> {
+  // iOS ignores the margins of CSS `@page`, and Android ignores these.
+  const margin = PAGE_MARGIN_POINTS;
+  const { uri } = await printToFileAsync({
+    html,
+    ...A4_POINTS,
+    margins: { top: margin, right: margin, bottom: margin, left: margin },
+  });
+  const printedFile = new File(uri);
+  const content = await printedFile.bytes();
+  printedFile.delete();
+  await shareFile({ fileName, mimeType: 'application/pdf', content });
+}
