@@ -47,7 +47,6 @@ export function deriveLineState({ order, line, origin, receipts, lineRecords }: 
   const arrivalDelayMs = Date.parse(origin.receivedAt ?? origin.createdAt) - Date.parse(origin.createdAt);
 
   return {
-    ...line,
     orderId: order.id,
     visitId: order.visitId,
     tableNo: lastMove?.toTableNo ?? origin.tableNo,
@@ -66,5 +65,7 @@ export function deriveLineState({ order, line, origin, receipts, lineRecords }: 
     cancelledAt: lastCancellation?.createdAt ?? null,
     cancelReason: lastCancellation?.reason ?? null,
     paidReceiptId: payments.at(-1)?.receiptId ?? null,
+    // Last, because V8 is many times slower at adding properties after a spread.
+    ...line,
   };
 }
