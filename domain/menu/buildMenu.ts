@@ -1,4 +1,4 @@
-import { groupBy, keyBy } from 'es-toolkit';
+import { groupBy, keyBy, sortBy } from 'es-toolkit';
 import { compareStrings } from '../common/compareStrings';
 import type { SettingsIndex } from '../settings/settingsIndex';
 import { getArticleLabel, type Article, type Category, type Cluster } from './menuSettings';
@@ -32,33 +32,52 @@ export interface Menu {
   itemsById: Record<string, MenuItem>;
 }
 
-export type MenuSettings = Pick<SettingsIndex, 'category' | 'cluster' | 'article' | 'soldOutFlag'>;
+export type MenuSettings = Pick<SettingsIndex, 'category' | 'cluster' | 'article' | 'soldOutFlag' | 'menuOrder'>;
 
 export function sortForDisplay<Entry extends { id: string; sort: number }>(entries: Entry[]): Entry[] {
   return [...entries].sort((left, right) => left.sort - right.sort || compareStrings(left.id, right.id));
 }
 
+/** Sorts `entries` as in `entryIds`. Those that it does not list follow in their given order. */
+export function sortByIds<Entry extends { id: string }>(entries: Entry[], entryIds: string[] = []): Entry[] {
+  const indexById = new Map(entryIds.map((id, index) => [id, index]));
+  return sortBy(entries, [(entry) => indexById.get(entry.id) ?? entryIds.length]);
+}
+
 export function buildMenu(settings: MenuSettings, isDepositEnabled: boolean): Menu {
-  const categories = sortForDisplay(Object.values(settings.category));
+  const categoryOrder = Object.values(settings.menuOrder).find((order) => order.id === order.festivalId);
+  const categories = sortByIds(sortForDisplay(Object.values(settings.category)), categoryOrder?.entryIds);
+  const visibleCategories = categories.filter((category) => !category.isArchived);
   const clusters = sortForDisplay(Object.values(settings.cluster)).filter((cluster) => !cluster.isArchived);
   const clustersById = keyBy(clusters, (cluster) => cluster.id);
+  const clustersByCategory = groupBy(clusters, (cluster) => cluster.categoryId);
   const articlesByCategory = groupBy(sortForDisplay(Object.values(settings.article)), (article) => article.categoryId);
 
-  const items = categories.flatMap((category) =>
-    (articlesByCategory[category.id] ?? []).map((article) => ({
+  function sortWithin<Entry extends { id: string }>(parentId: string, entries: Entry[] = []): Entry[] {
+    return sortByIds(entries, settings.menuOrder[parentId]?.entryIds);
+  }
+
+  function createItem(article: Article, category: Category): MenuItem {
+    const cluster = clustersById[article.clusterId ?? ''];
+    return {
       id: article.id,
       label: getArticleLabel(article),
       article,
       category,
-      cluster: clustersById[article.clusterId ?? ''] ?? null,
+      cluster: cluster?.categoryId === category.id ? cluster : null,
       depositCents: isDepositEnabled ? article.depositCents : 0,
       isSoldOut: settings.soldOutFlag[article.id]?.isSoldOut ?? false,
-    })),
-  );
+    };
+  }
+
+  const items = categories.flatMap((category) => {
+    const categoryItems = (articlesByCategory[category.id] ?? []).map((article) => createItem(article, category));
+    return sortWithin(category.id, buildTiles(categoryItems, true)).flatMap((tile) => sortWithin(tile.id, tile.items));
+  });
 
   return {
-    categories: categories.filter((category) => !category.isArchived),
-    clusters,
+    categories: visibleCategories,
+    clusters: visibleCategories.flatMap(({ id }) => sortWithin(id, clustersByCategory[id])),
     items: items.filter((item) => !item.article.isArchived && !item.category.isArchived),
     itemsById: keyBy(items, (item) => item.id),
   };

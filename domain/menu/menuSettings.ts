@@ -50,6 +50,7 @@ export const articleIconSchema = z.enum([
 
 export const vatClassSchema = z.enum(['food', 'drink']);
 
+/** The order of creation. It applies to entries that no `menuOrder` lists. */
 const sortSchema = z.int().min(0).max(1_000_000);
 
 export const categorySchema = festivalSettingSchema.extend({
@@ -90,6 +91,22 @@ export const soldOutFlagSchema = festivalSettingSchema.extend({
   isSoldOut: z.boolean(),
 });
 
+/**
+ * Shares its `id` with the parent whose entries it orders: the festival (categories), a category (clusters and
+ * single articles) or a cluster (articles). Separate, so that reordering neither conflicts with an edit nor overwrites it.
+ */
+export const menuOrderSchema = festivalSettingSchema.extend({
+  type: z.literal('menuOrder'),
+  entryIds: z.array(idSchema).max(LIMITS.articlesPerFestival),
+});
+
+export const menuOrderRequestSchema = menuOrderSchema
+  .pick({ entryIds: true })
+  .extend({ parentType: z.enum(['festival', 'category', 'cluster']) });
+
+export const archivedRequestSchema = festivalSettingSchema.pick({ isArchived: true });
+export const soldOutRequestSchema = soldOutFlagSchema.pick({ isSoldOut: true });
+
 export const categoryRequestSchema = categorySchema
   .pick({ name: true, color: true, notePresets: true })
   .extend(editVersionSchema.shape);
@@ -119,9 +136,16 @@ export type VatClass = z.infer<typeof vatClassSchema>;
 export type Category = z.infer<typeof categorySchema>;
 export type Cluster = z.infer<typeof clusterSchema>;
 export type Article = z.infer<typeof articleSchema>;
+export type MenuEntry = Category | Cluster | Article;
+export type SoldOutFlag = z.infer<typeof soldOutFlagSchema>;
+export type MenuOrder = z.infer<typeof menuOrderSchema>;
+export type MenuOrderRequest = z.infer<typeof menuOrderRequestSchema>;
 export type CategoryRequest = z.infer<typeof categoryRequestSchema>;
 export type ClusterRequest = z.infer<typeof clusterRequestSchema>;
 export type ArticleRequest = z.infer<typeof articleRequestSchema>;
+
+/** The path segment of each entry type in the API. */
+export const COLLECTION_BY_ENTRY_TYPE = { category: 'categories', cluster: 'clusters', article: 'articles' } as const;
 
 /** § 12 UStG, on site and take-away alike. */
 export const VAT_RATE_BY_CLASS: Record<VatClass, VatRate> = { food: 7, drink: 19 };

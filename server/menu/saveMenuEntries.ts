@@ -17,7 +17,7 @@ interface MenuTableSummary {
   nextSort: number;
 }
 
-async function summarizeTable(
+export async function summarizeTable(
   { db, clubId, festivalId }: FestivalWrite,
   table: 'categories' | 'clusters' | 'articles',
 ): Promise<MenuTableSummary> {
@@ -29,6 +29,12 @@ async function summarizeTable(
     .where('isArchived', '=', false)
     .executeTakeFirstOrThrow();
   return { entryCount, nextSort: (maxSort ?? -1) + 1 };
+}
+
+export function checkArticleLimit(articleCount: number): void {
+  if (articleCount > LIMITS.articlesPerFestival) {
+    throw new HttpError('tooManyArticles', `a festival has at most ${LIMITS.articlesPerFestival} articles`);
+  }
 }
 
 export async function saveCategory(
@@ -84,9 +90,7 @@ export async function saveArticle(
 
   const current = await findSetting(write, 'article', id);
   const { entryCount, nextSort } = await summarizeTable(write, 'articles');
-  if ((!current || current.isArchived) && entryCount >= LIMITS.articlesPerFestival) {
-    throw new HttpError('tooManyArticles', `a festival has at most ${LIMITS.articlesPerFestival} articles`);
-  }
+  if (!current || current.isArchived) checkArticleLimit(entryCount + 1);
   const { sort, originId } = current ?? { sort: nextSort, originId: id };
   return saveFormEdit(
     write,

@@ -1,0 +1,4 @@
+create table menu_orders (
+  like setting_template including all,
+  entry_ids uuid[] not null
+);
