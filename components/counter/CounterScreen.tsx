@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -33,13 +34,26 @@ export function CounterScreen(): ReactElement {
       onChange={setSegment}
     />
   );
+  const filterBar = (
+    <Row gap="none" style={!isWide && styles.filterBar}>
+      <Column fills>
+        <FilterChips />
+      </Column>
+      <IconButton
+        icon="ban"
+        tone="plain"
+        label={t('counter.soldOutArticles')}
+        onPress={() => router.navigate('/sold-out')}
+      />
+    </Row>
+  );
   const views = { orders: <Board board={board} actions={actions} />, needed: <NeededList board={board} /> };
 
   return (
     <TabScreen title={t('counter.title')} subtitle={t('counter.tablesWaiting', { count: board.length })}>
       <Row gap="none" style={styles.toolbar}>
         <Column fills style={!isWide && styles.segments}>
-          {isWide ? <FilterChips /> : segmentControl}
+          {isWide ? filterBar : segmentControl}
         </Column>
         <IconButton
           icon="arrow-undo"
@@ -62,7 +76,7 @@ export function CounterScreen(): ReactElement {
         </Row>
       ) : (
         <>
-          <FilterChips />
+          {filterBar}
           {views[segment]}
         </>
       )}
@@ -72,6 +86,7 @@ export function CounterScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   toolbar: { paddingTop: SPACING.sm, paddingBottom: SPACING.xs, paddingRight: SPACING.sm },
+  filterBar: { paddingRight: SPACING.sm },
   segments: { paddingLeft: SPACING.gutter, paddingRight: SPACING.xs },
   neededColumn: { width: '28%', minWidth: 270, marginLeft: -SPACING.gutter },
 });

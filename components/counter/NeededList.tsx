@@ -1,8 +1,10 @@
 import type { BoardGroup } from '@wimpel/domain/serving/buildBoard';
 import { sumNeeded, type NeededArticle } from '@wimpel/domain/serving/sumNeeded';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/Button';
 import { Card, DividedList } from '@/components/ui/Card';
 import { FoodIcon } from '@/components/ui/FoodIcon';
 import { IconCircle } from '@/components/ui/IconCircle';
@@ -54,6 +56,13 @@ export function NeededList({ board }: { board: BoardGroup[] }): ReactElement {
             <ListRow title={t('counter.nothingNeeded')} leading={<IconCircle icon="checkmark-done" tone="green" />} />
           )}
         </DividedList>
+        <Button
+          variant="secondary"
+          icon="ban"
+          label={t('counter.markSoldOut')}
+          onPress={() => router.navigate('/sold-out')}
+          style={styles.button}
+        />
       </Card>
     </ScrollView>
   );
@@ -62,4 +71,5 @@ export function NeededList({ board }: { board: BoardGroup[] }): ReactElement {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.xs },
   card: { flexGrow: 1, gap: SPACING.xs },
+  button: { marginTop: 'auto' },
 });

@@ -1,20 +1,18 @@
 import type { MenuItem } from '@wimpel/domain/menu/buildMenu';
-import { searchMenuItems } from '@wimpel/domain/menu/searchMenuItems';
 import { compact } from 'es-toolkit';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FestivalScreen } from '@/components/shell/FestivalScreen';
-import { Button, type ButtonProps } from '@/components/ui/Button';
-import { EmptyCard, EmptyState } from '@/components/ui/EmptyState';
+import { Button } from '@/components/ui/Button';
 import { FoodIcon } from '@/components/ui/FoodIcon';
 import { ListRow } from '@/components/ui/ListRow';
-import { SearchField } from '@/components/ui/SearchField';
-import { SectionListBody } from '@/components/ui/SectionListBody';
 import { Text } from '@/components/ui/Text';
 import { useMenu } from '@/hooks/festival/useFestivalView';
 import { useFormatMoney } from '@/hooks/useLanguage';
-import { buildCategorySections } from './buildCategorySections';
+import { MenuItemList } from './MenuItemList';
+import { MenuSetup } from './MenuSetup';
+import { ReorderButton } from './ReorderButton';
 
 function ArticleRow({ item }: { item: MenuItem }): ReactElement {
   const { t } = useTranslation();
@@ -41,40 +39,21 @@ function ArticleRow({ item }: { item: MenuItem }): ReactElement {
 export function ArticleListScreen(): ReactElement {
   const { t } = useTranslation();
   const menu = useMenu();
-  const [query, setQuery] = useState('');
-  const matches = searchMenuItems(menu.items, query);
-  const addAction: ButtonProps = {
-    label: t('menu.addArticle'),
-    icon: 'add',
-    onPress: () => router.navigate('/admin/articles/new'),
-  };
 
   return (
-    <FestivalScreen title={t('menu.articles')} subtitle={t('menu.articleCount', { count: menu.items.length })}>
+    <FestivalScreen
+      title={t('menu.articles')}
+      subtitle={t('menu.articleCount', { count: menu.items.length })}
+      actions={menu.items.length > 1 && <ReorderButton />}
+    >
       {menu.items.length === 0 ? (
-        <EmptyState
-          icon="fast-food"
-          title={t('menu.noArticlesTitle')}
-          message={t('menu.noArticlesMessage')}
-          action={addAction}
-        />
+        <MenuSetup />
       ) : (
-        <SectionListBody
-          sections={buildCategorySections(menu.categories, matches)}
-          getKey={(item) => item.id}
+        <MenuItemList
           renderRow={(item) => <ArticleRow item={item} />}
-          header={<SearchField label={t('ordering.search')} value={query} onChange={setQuery} />}
-          listEnd={
-            matches.length === 0 && (
-              <EmptyCard
-                icon="search"
-                tone="gray"
-                title={t('ordering.noMatchesTitle')}
-                message={t('ordering.noMatchesMessage')}
-              />
-            )
+          footer={
+            <Button label={t('menu.addArticle')} icon="add" onPress={() => router.navigate('/admin/articles/new')} />
           }
-          footer={<Button {...addAction} />}
         />
       )}
     </FestivalScreen>

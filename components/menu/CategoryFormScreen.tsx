@@ -1,5 +1,5 @@
 import { LIMITS } from '@wimpel/domain/common/limits';
-import { categoryColorSchema } from '@wimpel/domain/menu/menuSettings';
+import { categoryColorSchema, type Category } from '@wimpel/domain/menu/menuSettings';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
@@ -19,11 +19,11 @@ import { Swatch } from '@/components/ui/Swatch';
 import { Text } from '@/components/ui/Text';
 import { useMenu } from '@/hooks/festival/useFestivalView';
 import { useCategoryForm } from '@/hooks/menu/useCategoryForm';
+import { ArchiveButton } from './ArchiveButton';
+import { MenuEntryGate } from './MenuEntryGate';
 
-export function CategoryFormScreen(): ReactElement {
+function CategoryEditor({ category }: { category: Category | undefined }): ReactElement {
   const { t } = useTranslation();
-  const { categoryId } = useLocalSearchParams<{ categoryId: string }>();
-  const category = useMenu().categories.find(({ id }) => id === categoryId);
   const form = useCategoryForm(category, goBack);
   const presets = useFieldArray({ control: form.control, name: 'notePresets' });
   const selectedColor = form.watch('color');
@@ -82,7 +82,18 @@ export function CategoryFormScreen(): ReactElement {
             )}
           </Card>
         </Section>
+        {category && <ArchiveButton entry={category} />}
       </FormBody>
     </FestivalScreen>
+  );
+}
+
+export function CategoryFormScreen(): ReactElement {
+  const { categoryId } = useLocalSearchParams<{ categoryId: string }>();
+  const category = useMenu().categories.find(({ id }) => id === categoryId);
+  return (
+    <MenuEntryGate type="category" id={categoryId}>
+      <CategoryEditor category={category} />
+    </MenuEntryGate>
   );
 }

@@ -9,6 +9,7 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useMenu } from '@/hooks/festival/useFestivalView';
+import { ReorderButton } from './ReorderButton';
 
 export function CategoryListScreen(): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +18,7 @@ export function CategoryListScreen(): ReactElement {
   const addCluster = { label: t('menu.newCluster'), onPress: (): void => router.navigate('/admin/clusters/new') };
 
   return (
-    <FestivalScreen title={t('menu.categoriesAndClusters')}>
+    <FestivalScreen title={t('menu.categoriesAndClusters')} actions={categories.length > 0 && <ReorderButton />}>
       {categories.length === 0 ? (
         <EmptyState
           icon="layers"

@@ -1,3 +1,4 @@
+import type { Cluster } from '@wimpel/domain/menu/menuSettings';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,14 +9,14 @@ import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/form/ChoiceField';
 import { TextField } from '@/components/ui/form/TextField';
 import { Notice } from '@/components/ui/Notice';
-import { useMenu } from '@/hooks/festival/useFestivalView';
+import { useFestivalView, useMenu } from '@/hooks/festival/useFestivalView';
 import { useClusterForm } from '@/hooks/menu/useClusterForm';
+import { ArchiveButton } from './ArchiveButton';
+import { MenuEntryGate } from './MenuEntryGate';
 
-export function ClusterFormScreen(): ReactElement {
+function ClusterEditor({ cluster }: { cluster: Cluster | undefined }): ReactElement {
   const { t } = useTranslation();
-  const { clusterId } = useLocalSearchParams<{ clusterId: string }>();
-  const { categories, clusters } = useMenu();
-  const cluster = clusters.find(({ id }) => id === clusterId);
+  const { categories } = useMenu();
   const form = useClusterForm(cluster, goBack);
 
   return (
@@ -36,7 +37,18 @@ export function ClusterFormScreen(): ReactElement {
           />
         </Card>
         <Notice tone="blue" message={t('menu.clusterHint')} />
+        {cluster && <ArchiveButton entry={cluster} />}
       </FormBody>
     </FestivalScreen>
+  );
+}
+
+export function ClusterFormScreen(): ReactElement {
+  const { clusterId } = useLocalSearchParams<{ clusterId: string }>();
+  const cluster = useFestivalView((view) => view.settings.cluster[clusterId]);
+  return (
+    <MenuEntryGate type="cluster" id={clusterId}>
+      <ClusterEditor cluster={cluster} />
+    </MenuEntryGate>
   );
 }

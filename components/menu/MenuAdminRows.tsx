@@ -1,11 +1,18 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LinkRow } from '@/components/shell/LinkRow';
 import { useMenu } from '@/hooks/festival/useFestivalView';
+import { useArchivedEntries } from '@/hooks/menu/useArchivedEntries';
 
 export function ArticlesAdminRow(): ReactElement {
   const { t } = useTranslation();
-  const summary = t('menu.articleCount', { count: useMenu().items.length });
+  const { items } = useMenu();
+  const soldOutCount = items.filter((item) => item.isSoldOut).length;
+  const summary = compact([
+    t('menu.articleCount', { count: items.length }),
+    soldOutCount > 0 && t('menu.soldOutCount', { total: soldOutCount }),
+  ]).join(' · ');
   return <LinkRow title={t('menu.articles')} summary={summary} icon="fast-food" tone="amber" href="/admin/articles" />;
 }
 
@@ -22,4 +29,11 @@ export function CategoriesAdminRow(): ReactElement {
       href="/admin/categories"
     />
   );
+}
+
+export function ArchiveAdminRow(): ReactElement {
+  const { t } = useTranslation();
+  const count = useArchivedEntries().length;
+  const summary = count > 0 ? t('menu.entryCount', { count }) : t('menu.emptyArchiveTitle');
+  return <LinkRow title={t('menu.archive')} summary={summary} icon="archive" tone="gray" href="/admin/archive" />;
 }

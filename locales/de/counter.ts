@@ -21,4 +21,7 @@ export const counter: typeof en.counter = {
   filterTitle: 'Artikel dieser Ausgabe',
   filterHint: 'Die Ausgabe zeigt nur angehakte Artikel. Ohne Haken zeigt sie alles.',
   clearFilter: 'Alles zeigen',
+  soldOutArticles: 'Ausverkaufte Artikel',
+  markSoldOut: 'Ausverkauft melden',
+  available: 'Noch da',
 };

@@ -19,4 +19,7 @@ export const counter = {
   filterTitle: 'Articles at this counter',
   filterHint: 'The board shows only the ticked articles. With none ticked, it shows everything.',
   clearFilter: 'Show everything',
+  soldOutArticles: 'Sold-out articles',
+  markSoldOut: 'Mark sold out',
+  available: 'Available',
 };

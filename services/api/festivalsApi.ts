@@ -1,4 +1,12 @@
-import type { CreateFestivalRequest, Festival, FestivalListItem } from '@wimpel/domain/festivals/festival';
+import type {
+  CreateFestivalRequest,
+  EditFestivalRequest,
+  Festival,
+  FestivalListItem,
+  FestivalTemplate,
+  ModuleRequest,
+} from '@wimpel/domain/festivals/festival';
+import type { Setting } from '@wimpel/domain/settings/setting';
 import type { ApiClient } from './ApiClient';
 import type { FestivalApi } from './FestivalApi';
 
@@ -12,4 +20,16 @@ export function setFestivalStatus(api: FestivalApi, status: 'active' | 'closed')
 
 export function createFestival(api: ApiClient, body: CreateFestivalRequest): Promise<Festival> {
   return api.request({ method: 'POST', path: '/festivals', body });
+}
+
+export function editFestival(api: FestivalApi, body: EditFestivalRequest): Promise<Festival> {
+  return api.request({ method: 'PUT', path: '/details', body });
+}
+
+export function switchModule(api: FestivalApi, body: ModuleRequest): Promise<Festival> {
+  return api.request({ method: 'PUT', path: '/modules', body });
+}
+
+export function applyTemplate(api: FestivalApi, body: FestivalTemplate): Promise<Setting[]> {
+  return api.request({ method: 'POST', path: '/template', body });
 }

@@ -1,0 +1,1 @@
+export { FestivalDetailsScreen as default } from '@/components/festivals/FestivalDetailsScreen';

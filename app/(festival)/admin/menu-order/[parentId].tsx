@@ -1,0 +1,1 @@
+export { MenuOrderScreen as default } from '@/components/menu/MenuOrderScreen';

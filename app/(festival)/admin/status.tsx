@@ -1,0 +1,1 @@
+export { FestivalStatusScreen as default } from '@/components/festivals/FestivalStatusScreen';
