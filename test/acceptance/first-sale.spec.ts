@@ -31,3 +31,16 @@ test('a new club gets from registration to a paid table', async ({ openApp }) =>
   await phone.press('Take €7.00');
   await expect(phone.getText('7% VAT in €7.00: €0.46')).toBeVisible();
 });
+
+test('a festival created with the starter menu takes an order at once', async ({ openApp, festival }) => {
+  const phone = await openApp();
+  await phone.signIn(festival.accounts.admin);
+  await phone.press('Create festival');
+  await phone.fill('Name', 'Maifest');
+  await phone.choose(/^Starter menu/);
+  await phone.press('Create festival');
+
+  await phone.sendOrder(7, [[1, 'Beer 0.5 l']]);
+
+  await expect(phone.getButton(/^Table 7, €4.00/)).toBeVisible();
+});

@@ -18,4 +18,7 @@ test('counter', async ({ openAppAs, server, festival }) => {
   await captureState(app, 'counter-needed');
   await app.press('Articles');
   await captureState(app, 'counter-articles');
+  await app.press('Done');
+  await app.press('Sold-out articles');
+  await captureState(app, 'counter-sold-out');
 });

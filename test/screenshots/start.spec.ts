@@ -46,6 +46,18 @@ test('new club', async ({ openApp }) => {
   await app.press('Create festival');
   await expect(app.getText('Nothing on the menu yet')).toBeVisible();
   await captureState(app, 'tables-no-menu');
+  await app.choose(/^Starter menu/);
+  await app.press('Use template');
+  await app.openTab('Admin');
+  await expect(app.getText('15 articles')).toBeVisible();
+  await captureState(app, 'admin-planned');
+  await app.press(/^Ready to open/);
+  await captureState(app, 'admin-checklist');
+  await app.press(/^Start the festival/);
+  await captureState(app, 'festival-status');
+  await app.press('Start festival');
+  await expect(app.getButton('Close festival')).toBeVisible();
+  await captureState(app, 'festival-status-active');
 });
 
 test('festival picker', async ({ openApp, server, festival }) => {
