@@ -1,5 +1,6 @@
 import { registerAuthRoutes } from './accounts/authRoutes';
 import { sendResetCodeJob } from './accounts/passwordReset';
+import { registerClubRoutes } from './clubs/clubRoutes';
 import type { ServerContext } from './context';
 import { registerFestivalRoutes } from './festivals/festivalRoutes';
 import type { HttpApp } from './http/createHttpApp';
@@ -12,6 +13,7 @@ import { registerSyncRoutes } from './sync/syncRoutes';
 export const ROUTE_REGISTRARS: ((app: HttpApp, context: ServerContext) => void)[] = [
   registerHealthRoute,
   registerAuthRoutes,
+  registerClubRoutes,
   registerFestivalRoutes,
   registerMenuRoutes,
   registerServingRoutes,

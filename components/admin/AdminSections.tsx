@@ -1,19 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ArticlesAdminRow, CategoriesAdminRow } from '@/components/menu/MenuAdminRows';
-import { ListCard } from '@/components/ui/Card';
-import { Section } from '@/components/ui/Section';
+import { DetailsAdminRow, ModulesAdminRow, StatusAdminRow } from '@/components/festivals/FestivalAdminRows';
+import { ArchiveAdminRow, ArticlesAdminRow, CategoriesAdminRow } from '@/components/menu/MenuAdminRows';
+import { AdminSection } from './AdminSection';
+import { ClubAdminRow } from './ClubAdminRow';
 
 export function AdminSections(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <Section title={t('admin.menu')}>
-        <ListCard>
-          <ArticlesAdminRow />
-          <CategoriesAdminRow />
-        </ListCard>
-      </Section>
+      <AdminSection
+        title={t('admin.menu')}
+        rows={[{ component: ArticlesAdminRow }, { component: CategoriesAdminRow }, { component: ArchiveAdminRow }]}
+      />
+      <AdminSection
+        title={t('admin.festival')}
+        rows={[{ component: ModulesAdminRow }, { component: DetailsAdminRow }, { component: StatusAdminRow }]}
+      />
+      <AdminSection title={t('admin.club')} rows={[{ component: ClubAdminRow }]} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import type { Permission } from '@wimpel/domain/accounts/permissions';
 import type { ModuleName } from '@wimpel/domain/festivals/festival';
+import { isModuleEnabled } from '@wimpel/domain/festivals/modules';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +19,7 @@ export function AccessGate({ permission, module, children }: AccessGateProps): R
   const { t } = useTranslation();
   const festival = useFestival();
   const isPermitted = usePermission(permission);
-  if (isPermitted && (!module || festival.modules[module])) return children;
+  if (isPermitted && isModuleEnabled(festival, module)) return children;
 
   return (
     <FestivalScreen title={festival.name}>

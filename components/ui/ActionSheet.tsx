@@ -7,6 +7,8 @@ import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
 export interface SheetAction {
+  /** Needed only if labels can repeat. */
+  key?: string;
   label: string;
   description?: string;
   icon: IconName;
@@ -26,9 +28,9 @@ export function ActionSheet({ title, subtitle, actions, onClose }: ActionSheetPr
   return (
     <Sheet title={title} subtitle={subtitle} onClose={onClose}>
       <View>
-        {actions.map(({ label, description, icon, tone, onPress }) => (
+        {actions.map(({ key, label, description, icon, tone, onPress }) => (
           <ListRow
-            key={label}
+            key={key ?? label}
             title={label}
             subtitle={description}
             leading={<IconCircle icon={icon} tone={tone} />}

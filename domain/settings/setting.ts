@@ -7,7 +7,7 @@ import {
   userSchema,
 } from '../accounts/accountSettings';
 import { festivalSchema } from '../festivals/festival';
-import { articleSchema, categorySchema, clusterSchema, soldOutFlagSchema } from '../menu/menuSettings';
+import { articleSchema, categorySchema, clusterSchema, menuOrderSchema, soldOutFlagSchema } from '../menu/menuSettings';
 import { servingFilterSchema } from '../serving/servingFilter';
 
 export const settingSchema = z.discriminatedUnion('type', [
@@ -21,6 +21,7 @@ export const settingSchema = z.discriminatedUnion('type', [
   clusterSchema,
   articleSchema,
   soldOutFlagSchema,
+  menuOrderSchema,
   servingFilterSchema,
 ]);
 

@@ -18,6 +18,7 @@ const AUDIENCE_BY_TYPE: Record<SettingType, Permission | 'owner' | 'none'> = {
   cluster: 'viewFestival',
   article: 'viewFestival',
   soldOutFlag: 'viewFestival',
+  menuOrder: 'viewFestival',
   servingFilter: 'owner',
 };
 

@@ -7,6 +7,7 @@ export const validation: typeof en.validation = {
   invalid: 'Bitte prüfe diese Eingabe',
   invalidAmount: 'Gib einen Betrag wie 3,50 ein',
   invalidEmail: 'Das ist keine E-Mail-Adresse',
+  invalidTimeZone: 'Gib eine Zeitzone wie Europe/Berlin ein',
   required: 'Bitte ausfüllen',
   tooLarge: 'Höchstens {{max}}',
   tooLong: 'Höchstens {{max}} Zeichen',

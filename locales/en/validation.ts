@@ -5,6 +5,7 @@ export const validation = {
   invalid: 'Please check this entry',
   invalidAmount: 'Type an amount such as 3.50',
   invalidEmail: 'This is not an e-mail address',
+  invalidTimeZone: 'Enter a time zone such as Europe/Berlin',
   required: 'Please fill this in',
   tooLarge: 'At most {{max}}',
   tooLong: 'At most {{max}} characters',

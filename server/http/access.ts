@@ -1,5 +1,6 @@
 import { getActiveRoles, type Permission } from '@wimpel/domain/accounts/permissions';
 import type { ModuleName } from '@wimpel/domain/festivals/festival';
+import { isModuleEnabled } from '@wimpel/domain/festivals/modules';
 import type { FastifyRequest } from 'fastify';
 import { authenticateUser, authorizeMember, type AuthenticatedUser, type Member } from '../accounts/authentication';
 import type { ServerContext } from '../context';
@@ -52,7 +53,7 @@ async function checkAccess(context: ServerContext, request: FastifyRequest): Pro
   if (typeof access === 'string') return;
 
   const member = await authorizeMember(user, getFestivalId(request), access.permission);
-  if (access.module && !member.festival.modules[access.module]) {
+  if (!isModuleEnabled(member.festival, access.module)) {
     throw new HttpError('moduleDisabled', `module ${access.module} is disabled`);
   }
   request.setDecorator('member', member);

@@ -11,6 +11,7 @@ export const TABLE_BY_SETTING_TYPE = {
   cluster: 'clusters',
   article: 'articles',
   soldOutFlag: 'soldOutFlags',
+  menuOrder: 'menuOrders',
   servingFilter: 'servingFilters',
 } as const satisfies Record<SettingType, string>;
 

@@ -8,7 +8,7 @@ import type { FestivalCache } from './FestivalCache';
 import type { RegisterDirectory } from './RegisterDirectory';
 import type { FestivalIdentity } from './storageKeys';
 
-const MENU_SETTING_TYPES = ['festival', 'category', 'cluster', 'article', 'soldOutFlag'] as const;
+const MENU_SETTING_TYPES = ['festival', 'category', 'cluster', 'article', 'soldOutFlag', 'menuOrder'] as const;
 
 export interface MemberIdentity extends FestivalIdentity {
   userId: string;
