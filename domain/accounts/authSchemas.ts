@@ -51,4 +51,5 @@ export interface Account {
   displayName: string;
   email: string | null;
   isClubAdmin: boolean;
+  isLastAdmin: boolean;
 }

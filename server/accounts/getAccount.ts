@@ -1,6 +1,7 @@
 import type { Account } from '@wimpel/domain/accounts/authSchemas';
 import { getActiveRoles } from '@wimpel/domain/accounts/permissions';
 import { findSetting, getSetting } from '../settings/settingQueries';
+import { isLastAdmin } from '../team/roleGrants';
 import type { AuthenticatedUser } from './authentication';
 
 export async function getAccount(user: AuthenticatedUser): Promise<Account> {
@@ -17,5 +18,6 @@ export async function getAccount(user: AuthenticatedUser): Promise<Account> {
     displayName: profile.displayName,
     email: credential?.email ?? null,
     isClubAdmin: getActiveRoles(grants, null).includes('admin'),
+    isLastAdmin: await isLastAdmin(user, userId),
   };
 }
