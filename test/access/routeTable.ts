@@ -1,0 +1,61 @@
+// The caller `removed` is a former cashier of the festival, and `otherClub` is the admin of another club.
+
+const ADMIN = ['admin'];
+const MEMBERS = ['admin', 'cashier', 'waiter', 'counter'];
+/** For a route that names no festival and acts on the caller's own club. */
+const ANY_CLUB_ADMIN = ['admin', 'otherClub'];
+const SIGNED_IN = [...MEMBERS, 'removed', 'otherClub'];
+const EVERYONE = [...SIGNED_IN, 'anonymous'];
+
+/** Who may call each route. Written by hand, so that a wrong `config.access` fails the test. */
+export const EXPECTED_CALLERS = {
+  'GET /health': EVERYONE,
+  'GET /legal-links': EVERYONE,
+
+  'POST /auth/register': EVERYONE,
+  'POST /auth/login': EVERYONE,
+  'POST /auth/refresh': EVERYONE,
+  'POST /auth/forgot': EVERYONE,
+  'POST /auth/reset': EVERYONE,
+
+  'GET /join': EVERYONE,
+  'POST /auth/invitation': EVERYONE,
+  'POST /auth/join': EVERYONE,
+  'POST /auth/join-as-admin': EVERYONE,
+  'POST /auth/rejoin': EVERYONE,
+
+  'GET /me': SIGNED_IN,
+  'PUT /me/name': SIGNED_IN,
+  'PUT /me/credential': SIGNED_IN,
+  'PUT /me/password': SIGNED_IN,
+  'POST /me/roles': SIGNED_IN,
+  'POST /me/deletion': SIGNED_IN,
+  'GET /delete-account': EVERYONE,
+  'POST /delete-account': EVERYONE,
+  'POST /delete-account/code': EVERYONE,
+
+  'GET /festivals': SIGNED_IN,
+  'POST /festivals': ANY_CLUB_ADMIN,
+  'PUT /festivals/:festivalId/status': ADMIN,
+
+  'PUT /festivals/:festivalId/categories/:id': ADMIN,
+  'PUT /festivals/:festivalId/clusters/:id': ADMIN,
+  'PUT /festivals/:festivalId/articles/:id': ADMIN,
+
+  'GET /festivals/:festivalId/members': ADMIN,
+  'GET /festivals/:festivalId/former-members': ADMIN,
+  'POST /festivals/:festivalId/members': ADMIN,
+  'DELETE /festivals/:festivalId/members/:id': ADMIN,
+  'PUT /festivals/:festivalId/members/:id/roles': ADMIN,
+  'POST /festivals/:festivalId/members/:id/sign-out': ADMIN,
+  'POST /festivals/:festivalId/members/:id/promotion': ADMIN,
+  'POST /festivals/:festivalId/members/:id/rejoin-code': ADMIN,
+  'GET /festivals/:festivalId/invitations': ADMIN,
+  'DELETE /festivals/:festivalId/invitations/:id': ADMIN,
+  'POST /festivals/:festivalId/join-codes': ADMIN,
+  'POST /festivals/:festivalId/admin-invitations': ADMIN,
+
+  'PUT /festivals/:festivalId/serving-filter': MEMBERS,
+  'POST /sync/push': MEMBERS,
+  'GET /sync/pull': MEMBERS,
+};
