@@ -2,19 +2,22 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { goBack } from '@/components/shell/goBack';
+import { LinkRow } from '@/components/shell/LinkRow';
 import { ListCard } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useSelectFestival, useSession, useSignOut } from '@/hooks/useSession';
+import { useSelectFestival, useSession } from '@/hooks/useSession';
 import { AppearanceSection } from './AppearanceSection';
+import { LegalLinksCard } from './LegalLinksCard';
+import { ProfileCard } from './ProfileCard';
+import { SignOutRow } from './SignOutRow';
 
 export function AccountScreen(): ReactElement | null {
   const { t } = useTranslation();
   const { account, festivalId } = useSession();
   const selectFestival = useSelectFestival();
-  const signOut = useSignOut();
   if (!account) return null;
 
   function switchFestival(): void {
@@ -25,12 +28,8 @@ export function AccountScreen(): ReactElement | null {
   return (
     <Screen title={t('account.title')} subtitle={account.clubName} onBack={goBack}>
       <ScrollBody>
+        <ProfileCard account={account} />
         <ListCard>
-          <ListRow
-            title={account.displayName}
-            subtitle={account.email}
-            leading={<IconCircle icon="person" tone="blue" />}
-          />
           {festivalId !== null && (
             <ListRow
               title={t('account.switchFestival')}
@@ -38,16 +37,13 @@ export function AccountScreen(): ReactElement | null {
               onPress={switchFestival}
             />
           )}
+          <LinkRow title={t('account.joinWithCode')} icon="qr-code" tone="sky" href="/join" />
         </ListCard>
         <AppearanceSection />
+        <LegalLinksCard />
         <ListCard>
-          <ListRow
-            title={t('account.signOut')}
-            titleColor="red"
-            subtitle={t('account.signOutHint')}
-            leading={<IconCircle icon="log-out" tone="red" />}
-            onPress={signOut}
-          />
+          <SignOutRow account={account} />
+          <LinkRow title={t('account.deletion.title')} icon="trash" tone="gray" href="/account/delete" />
         </ListCard>
       </ScrollBody>
     </Screen>

@@ -1,0 +1,1 @@
+export { FormerMembersScreen as default } from '@/components/team/FormerMembersScreen';

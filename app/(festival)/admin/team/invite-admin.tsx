@@ -1,0 +1,1 @@
+export { InviteAdminScreen as default } from '@/components/team/InviteAdminScreen';

@@ -1,0 +1,1 @@
+export { JoinCodesScreen as default } from '@/components/team/JoinCodesScreen';
