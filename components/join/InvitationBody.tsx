@@ -9,7 +9,6 @@ import { Column } from '@/components/ui/Layout';
 import { Pennants } from '@/components/ui/Pennants';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
-import { ROLE_ICONS } from '@/constants/roleIcons';
 import { RADIUS, SPACING } from '@/constants/theme';
 import type { ScannedInvitation } from '@/hooks/join/useJoinActions';
 
@@ -47,7 +46,7 @@ export function InvitationBody({ invitation, action, error, children }: Invitati
           <Text color="onPrimary">{invitation.clubName}</Text>
           {role && (
             <View style={styles.role}>
-              <Badge isLarge tone="blue" icon={ROLE_ICONS[role].icon} label={t(`common.roles.${role}`)} />
+              <Badge isLarge tone="blue" label={t(`common.roles.${role}`)} />
             </View>
           )}
         </Column>

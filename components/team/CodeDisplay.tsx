@@ -3,7 +3,7 @@ import { formatDateTime } from '@wimpel/domain/formatting/formatDates';
 import type { IssuedCode } from '@wimpel/domain/team/invitation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Column } from '@/components/ui/Layout';
 import { QrCode } from '@/components/ui/QrCode';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
@@ -13,8 +13,9 @@ import { useClub } from '@/hooks/festival/useFestivalView';
 import { useJoinUrl } from '@/hooks/team/useJoinUrl';
 import { useLanguage } from '@/hooks/useLanguage';
 
-/** The size of `QrCode` with its quiet zone. */
-const PLACEHOLDER_SIZE = 240;
+const MAX_QR_SIZE = 280;
+/** The share of the screen's shorter side that fits inside a card on the smallest phone. */
+const QR_SCREEN_RATIO = 0.68;
 
 /** An invitation as a QR code and as a code to type. */
 export function CodeDisplay({ code, expiresAt }: IssuedCode): ReactElement {
@@ -22,12 +23,15 @@ export function CodeDisplay({ code, expiresAt }: IssuedCode): ReactElement {
   const language = useLanguage();
   const { timeZone } = useClub();
   const url = useJoinUrl(code);
+  const { width, height } = useWindowDimensions();
+  const qrSize = Math.min(MAX_QR_SIZE, Math.round(Math.min(width, height) * QR_SCREEN_RATIO));
+
   return (
     <Column gap="xs" align="center">
       {url ? (
-        <QrCode value={url} label={t('team.codes.qrLabel')} />
+        <QrCode value={url} size={qrSize} label={t('team.codes.qrLabel')} />
       ) : (
-        <SkeletonBlock width={PLACEHOLDER_SIZE} height={PLACEHOLDER_SIZE} />
+        <SkeletonBlock width={qrSize} height={qrSize} />
       )}
       <Text selectable variant="amount" align="center" maxScale={1.1} style={styles.code}>
         {formatShortCode(code)}

@@ -20,7 +20,7 @@ interface JoinActions {
   addRoleByCode: (code: string) => Promise<void>;
 }
 
-/** Returns the function that looks up a scanned, typed or opened link. It rejects `null`, which is an unreadable link. */
+/** Returns the function that sends the first request for a scanned, typed or opened link. `null` is an unreadable link. */
 export function useLoadInvitation(): (link: JoinLink | null) => Promise<ScannedInvitation> {
   const { api } = useAppContext().client;
   return async (link) => {

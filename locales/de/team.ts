@@ -78,7 +78,7 @@ export const team: typeof en.team = {
     lastAdmin: 'Du bist der einzige Admin. Mach jemand anderen zum Admin, bevor du deine Rolle änderst oder gehst.',
     roles: 'Rollen',
     roleRequired: 'Wähle mindestens eine Rolle.',
-    rejoin: 'Persönlicher Code',
+    rejoin: 'Persön\u00adlicher Code',
     rejoinSummary: 'Zum Wiederanmelden oder fürs neue Handy',
     rejoinMessage:
       '{{name}} tippt auf „Als Helfer beitreten“ und scannt ihn. Er gilt einmal und meldet jedes andere Handy ab.',

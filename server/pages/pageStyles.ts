@@ -11,10 +11,10 @@ body { background: var(--page); color: var(--text); font: 1rem/1.4 Inter, system
 header { padding-bottom: 48px; background: linear-gradient(135deg, #2f6fee, #1d4ed8); color: #fff; }
 header svg { display: block; width: 100%; height: 64px; }
 header strong, main, footer { display: block; width: min(100% - 32px, 480px); margin-inline: auto; }
-header strong { padding-top: 12px; font-size: 2.25rem; letter-spacing: -0.025em; }
+header strong { padding-top: 12px; font-size: 36px; letter-spacing: -0.025em; }
 main { margin-top: -32px; padding: 24px; border-radius: 20px; background: var(--card); box-shadow: 0 1px 3px #11182714; }
 main, form { display: grid; gap: 12px; }
-h1 { font-size: 1.375rem; line-height: 1.2; letter-spacing: -0.025em; }
+h1 { font-size: min(1.375rem, 33px); line-height: 1.2; letter-spacing: -0.025em; }
 h2 { margin-top: 16px; font-size: 1rem; }
 p, ol { color: var(--muted); }
 ol { display: grid; gap: 4px; padding-left: 24px; }
@@ -26,7 +26,7 @@ input { width: 100%; min-height: 52px; padding: 0 12px; border: 1px solid var(--
   text-decoration: none; cursor: pointer; }
 .button:active { opacity: 0.65; }
 .button.danger { background: linear-gradient(135deg, #dc2626, #b91c1c); }
-.code { padding: 12px 4px; border-radius: 12px; background: var(--inset); color: var(--text); font-size: 1.25rem;
+.code { padding: 12px 4px; border-radius: 12px; background: var(--inset); color: var(--text); font-size: min(1.25rem, 6vw);
   font-weight: 700; letter-spacing: 0.04em; text-align: center; user-select: all; }
 .error { padding: 12px; border-radius: 12px; background: var(--red-tint); color: var(--red); font-weight: 500; }
 footer { display: flex; flex-wrap: wrap; justify-content: center; padding: 8px 0; }
