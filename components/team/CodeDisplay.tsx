@@ -14,8 +14,9 @@ import { useJoinUrl } from '@/hooks/team/useJoinUrl';
 import { useLanguage } from '@/hooks/useLanguage';
 
 const MAX_QR_SIZE = 280;
-/** The share of the screen's shorter side that fits inside a card on the smallest phone. */
-const QR_SCREEN_RATIO = 0.68;
+/** The shares of the screen that a card and the bars leave free, on a small phone and in landscape. */
+const QR_WIDTH_RATIO = 0.68;
+const QR_HEIGHT_RATIO = 0.5;
 
 /** An invitation as a QR code and as a code to type. */
 export function CodeDisplay({ code, expiresAt }: IssuedCode): ReactElement {
@@ -24,7 +25,7 @@ export function CodeDisplay({ code, expiresAt }: IssuedCode): ReactElement {
   const { timeZone } = useClub();
   const url = useJoinUrl(code);
   const { width, height } = useWindowDimensions();
-  const qrSize = Math.min(MAX_QR_SIZE, Math.round(Math.min(width, height) * QR_SCREEN_RATIO));
+  const qrSize = Math.round(Math.min(MAX_QR_SIZE, width * QR_WIDTH_RATIO, height * QR_HEIGHT_RATIO));
 
   return (
     <Column gap="xs" align="center">

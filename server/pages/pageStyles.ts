@@ -23,7 +23,7 @@ input { width: 100%; min-height: 52px; padding: 0 12px; border: 1px solid var(--
   background: var(--inset); color: inherit; font: inherit; font-size: 1rem; }
 .button { display: grid; place-items: center; min-height: 52px; padding: 8px 12px; border: 0; border-radius: 12px;
   background: linear-gradient(135deg, #2f6fee, #1d4ed8); color: #fff; font: inherit; font-weight: 600;
-  text-decoration: none; cursor: pointer; }
+  text-align: center; text-decoration: none; cursor: pointer; }
 .button:active { opacity: 0.65; }
 .button.danger { background: linear-gradient(135deg, #dc2626, #b91c1c); }
 .code { padding: 12px 4px; border-radius: 12px; background: var(--inset); color: var(--text); font-size: min(1.25rem, 6vw);
