@@ -1,3 +1,4 @@
+import type { LegalLinks } from '@wimpel/domain/accounts/profileSchemas';
 import type { Clock } from '@wimpel/domain/common/time';
 import type { FastifyBaseLogger, LogLevel } from 'fastify';
 import type { Database } from './database/tables';
@@ -13,6 +14,7 @@ export interface ServerDependencies {
   logLevel: LogLevel;
   clock: Clock;
   mailer: Mailer;
+  legalLinks: LegalLinks;
 }
 
 export interface ServerContext extends ServerDependencies {

@@ -11,6 +11,7 @@ runProgram(async () => {
     logLevel: environment.LOG_LEVEL,
     clock: Date,
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+    legalLinks: { privacyPolicyUrl: environment.PRIVACY_POLICY_URL, imprintUrl: environment.IMPRINT_URL },
   });
   stopOnSignal(server.close);
   await server.app.listen({ host: environment.HOST, port: environment.PORT });

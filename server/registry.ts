@@ -6,16 +6,27 @@ import type { HttpApp } from './http/createHttpApp';
 import type { Job } from './jobs/defineJob';
 import { registerMenuRoutes } from './menu/menuRoutes';
 import { registerHealthRoute } from './nodes/healthRoute';
+import { registerDeletionPageRoutes } from './profile/deletionPageRoutes';
+import { registerProfileRoutes } from './profile/profileRoutes';
 import { registerServingRoutes } from './serving/servingRoutes';
 import { registerSyncRoutes } from './sync/syncRoutes';
+import { registerInvitationRoutes } from './team/invitationRoutes';
+import { registerJoinRoutes } from './team/joinRoutes';
+import { registerMemberRoutes } from './team/memberRoutes';
+import { sendInvitationJob } from './team/sendInvitationJob';
 
 export const ROUTE_REGISTRARS: ((app: HttpApp, context: ServerContext) => void)[] = [
   registerHealthRoute,
   registerAuthRoutes,
+  registerProfileRoutes,
+  registerDeletionPageRoutes,
+  registerMemberRoutes,
+  registerInvitationRoutes,
+  registerJoinRoutes,
   registerFestivalRoutes,
   registerMenuRoutes,
   registerServingRoutes,
   registerSyncRoutes,
 ];
 
-export const JOBS: Job[] = [sendResetCodeJob];
+export const JOBS: Job[] = [sendResetCodeJob, sendInvitationJob];

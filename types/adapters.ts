@@ -78,6 +78,7 @@ export interface Adapters extends CoreAdapters {
   openSystemSettings: () => void;
   sharePdf: (document: PdfDocument) => Promise<void>;
   shareFile: (file: SharedFile) => Promise<void>;
+  shareText: (text: string) => Promise<unknown>;
   playHaptic: (pattern: HapticPattern) => void;
   playNewOrderSound: () => void;
   /** Keeps the screen on until the returned function is called. */

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArticlesAdminRow, CategoriesAdminRow } from '@/components/menu/MenuAdminRows';
+import { TeamAdminRow } from '@/components/team/TeamAdminRow';
 import { ListCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 
@@ -14,6 +15,9 @@ export function AdminSections(): ReactElement {
           <CategoriesAdminRow />
         </ListCard>
       </Section>
+      <ListCard>
+        <TeamAdminRow />
+      </ListCard>
     </>
   );
 }

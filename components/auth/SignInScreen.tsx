@@ -51,6 +51,7 @@ export function SignInScreen(): ReactElement {
       />
       <ErrorNotice error={form.submitError} />
       <Button label={t('auth.signIn')} isLoading={form.isSubmitting} onPress={form.submit} />
+      <Button variant="secondary" icon="qr-code" label={t('join.title')} onPress={() => router.navigate('/join')} />
     </AuthLayout>
   );
 }

@@ -27,6 +27,7 @@ export function createBrowserAdapters(serverUrl: string): Adapters {
     openSystemSettings: noop,
     sharePdf,
     shareFile,
+    shareText: (text) => navigator.clipboard.writeText(text),
     playHaptic: noop,
     playNewOrderSound,
     keepScreenAwake: () => noop,

@@ -12,5 +12,6 @@ export function createDevDependencies(databaseUrl: string): DevDependencies {
     logLevel: 'warn',
     clock: Date,
     mailer: new FakeMailer(),
+    legalLinks: { privacyPolicyUrl: 'http://localhost/privacy', imprintUrl: 'http://localhost/imprint' },
   };
 }

@@ -5,6 +5,7 @@ export type RuleErrorCode =
   | 'forbidden'
   | 'insufficientCash'
   | 'invalidInput'
+  | 'invalidJoinCode'
   | 'lineNotOpen'
   | 'linePaid'
   | 'moduleDisabled'

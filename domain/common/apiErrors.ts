@@ -1,6 +1,7 @@
 /** The HTTP status of each error code that the API returns. */
 export const API_ERROR_STATUS = {
   invalidInput: 400,
+  invalidJoinCode: 400,
   invalidResetCode: 400,
   invalidCredentials: 401,
   unauthorized: 401,
@@ -9,6 +10,8 @@ export const API_ERROR_STATUS = {
   wrongPassword: 403,
   notFound: 404,
   emailTaken: 409,
+  credentialRequired: 409,
+  lastAdmin: 409,
   editConflict: 409,
   unknownCursor: 410,
   payloadTooLarge: 413,

@@ -9,6 +9,7 @@ import {
 import { festivalSchema } from '../festivals/festival';
 import { articleSchema, categorySchema, clusterSchema, soldOutFlagSchema } from '../menu/menuSettings';
 import { servingFilterSchema } from '../serving/servingFilter';
+import { invitationSchema } from '../team/invitation';
 
 export const settingSchema = z.discriminatedUnion('type', [
   clubSchema,
@@ -16,6 +17,7 @@ export const settingSchema = z.discriminatedUnion('type', [
   credentialSchema,
   roleGrantSchema,
   tokenRevocationSchema,
+  invitationSchema,
   festivalSchema,
   categorySchema,
   clusterSchema,

@@ -13,6 +13,7 @@ const AUDIENCE_BY_TYPE: Record<SettingType, Permission | 'owner' | 'none'> = {
   credential: 'none',
   roleGrant: 'owner',
   tokenRevocation: 'none',
+  invitation: 'none',
   festival: 'viewFestival',
   category: 'viewFestival',
   cluster: 'viewFestival',

@@ -3,6 +3,7 @@ import type * as en from '../en';
 export const errors: typeof en.errors = {
   alreadyReversed: 'Diese Artikel sind schon storniert.',
   amountTooLarge: 'Der Betrag muss unter einer Million Euro bleiben.',
+  credentialRequired: 'Diese Person muss zuerst unter Konto eine E-Mail-Adresse und ein Passwort festlegen.',
   editConflict: 'Jemand anderes hat das gerade geändert. Geh zurück und öffne es neu, um den Stand zu sehen.',
   emailTaken: 'Mit dieser E-Mail-Adresse gibt es schon ein Konto.',
   festivalClosed: 'Das Fest ist abgeschlossen und nimmt keine Bestellungen mehr an.',
@@ -11,7 +12,9 @@ export const errors: typeof en.errors = {
   internal: 'Das hat nicht geklappt. Versuch es gleich noch einmal.',
   invalidCredentials: 'E-Mail oder Passwort ist falsch.',
   invalidInput: 'Diese Eingabe ist ungültig.',
+  invalidJoinCode: 'Der Code ist falsch oder gilt nicht mehr. Frag einen Admin nach einem neuen.',
   invalidResetCode: 'Der Code ist falsch oder abgelaufen.',
+  lastAdmin: 'Dein Verein braucht einen Admin. Mach zuerst jemand anderen zum Admin.',
   lineNotOpen: 'Diese Artikel wurden gerade auf einem anderen Handy bezahlt oder geändert.',
   linePaid:
     'Bezahlte Artikel lassen sich nicht einfach stornieren. Mit einem Stornobeleg nimmst du sie zurück und zahlst das Geld aus.',

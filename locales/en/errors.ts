@@ -1,6 +1,7 @@
 export const errors = {
   alreadyReversed: 'These items are already reversed.',
   amountTooLarge: 'The amount must stay below one million euros.',
+  credentialRequired: 'This person has to set an e-mail address and password under Account first.',
   editConflict: 'Someone else just changed this. Go back and open it again to see their version.',
   emailTaken: 'There is already an account with this e-mail address.',
   festivalClosed: 'The festival is closed and takes no new orders.',
@@ -9,7 +10,9 @@ export const errors = {
   internal: 'That did not work. Try again in a moment.',
   invalidCredentials: 'E-mail or password is wrong.',
   invalidInput: 'This entry is not valid.',
+  invalidJoinCode: 'This code is wrong or no longer valid. Ask an admin for a new one.',
   invalidResetCode: 'This code is wrong or has expired.',
+  lastAdmin: 'Your club needs an admin. Make someone else an admin first.',
   lineNotOpen: 'These items were just paid or changed on another phone.',
   linePaid: 'A paid item cannot be cancelled. A reversal receipt takes it back and returns the money.',
   moduleDisabled: 'This feature is switched off for this festival.',

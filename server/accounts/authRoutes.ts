@@ -12,6 +12,7 @@ import { getUser } from '../http/access';
 import type { HttpApp } from '../http/createHttpApp';
 import { authenticateUser } from './authentication';
 import { getAccount } from './getAccount';
+import { hashCode } from './hashCode';
 import { resetPassword, sendResetCodeJob } from './passwordReset';
 import { createEmailLimit, LIMIT_PER_IP_ADDRESS } from './rateLimits';
 import { registerClub } from './registerClub';
@@ -44,7 +45,9 @@ export function registerAuthRoutes(app: HttpApp, context: ServerContext): void {
     '/auth/forgot',
     { config: { access: 'public', rateLimit: createEmailLimit(5, HOUR_MS) }, schema: { body: forgotRequestSchema } },
     async (request, reply) => {
-      await sendResetCodeJob.enqueue(context.db, request.body);
+      // The key lets `deleteAccount` remove a failed job, whose payload holds the address.
+      const jobKey = hashCode(context.secret, request.body.email);
+      await sendResetCodeJob.enqueue(context.db, request.body, { jobKey });
       return reply.status(204).send();
     },
   );

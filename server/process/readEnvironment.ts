@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { StartupError } from './StartupError';
 
+const pageUrlSchema = z.url({ protocol: /^https?$/, error: 'must be an http:// or https:// URL' });
+
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
   SERVER_SECRET: z
@@ -8,6 +10,8 @@ const environmentSchema = z.object({
     .min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string({ error: 'must be the sender address of outgoing e-mail' }).includes('@'),
+  PRIVACY_POLICY_URL: pageUrlSchema.optional(),
+  IMPRINT_URL: pageUrlSchema.optional(),
   HOST: z.string().default('0.0.0.0'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),

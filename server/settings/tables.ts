@@ -6,6 +6,7 @@ export const TABLE_BY_SETTING_TYPE = {
   credential: 'credentials',
   roleGrant: 'roleGrants',
   tokenRevocation: 'tokenRevocations',
+  invitation: 'invitations',
   festival: 'festivals',
   category: 'categories',
   cluster: 'clusters',

@@ -7,6 +7,7 @@ const TOKENS_KEY = 'tokens';
 
 export class TokenStore {
   private cachedTokens: TokenPair | null = null;
+  private isReplacing = false;
 
   constructor(private readonly secureStorage: SecureStorage) {}
 
@@ -22,6 +23,16 @@ export class TokenStore {
     await writeJson(this.secureStorage, TOKENS_KEY, this.cachedTokens);
   }
 
+  /** Runs a request that revokes the stored tokens and returns new ones. Meanwhile a 401 signs nobody out. */
+  async replaceTokens(requestTokens: () => Promise<TokenPair>): Promise<void> {
+    this.isReplacing = true;
+    try {
+      await this.saveTokens(await requestTokens());
+    } finally {
+      this.isReplacing = false;
+    }
+  }
+
   async clearTokens(): Promise<void> {
     await this.secureStorage.removeItem(TOKENS_KEY);
     this.cachedTokens = null;
@@ -29,6 +40,6 @@ export class TokenStore {
 
   /** Returns whether `tokens` belong to the current sign-in. */
   isCurrent(tokens: TokenPair | null): boolean {
-    return tokens?.refreshToken === this.cachedTokens?.refreshToken;
+    return !this.isReplacing && tokens?.refreshToken === this.cachedTokens?.refreshToken;
   }
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
+import { Share } from 'react-native';
 import { connectSocket } from '@/services/sync/connectSocket';
 import type { Adapters } from '@/types/adapters';
 import { shareFile, sharePdf } from './documentSharing';
@@ -24,6 +25,7 @@ export function createNativeAdapters(serverUrl: string): Adapters {
     openSystemSettings: () => void openSettings(),
     sharePdf,
     shareFile,
+    shareText: (message) => Share.share({ message }),
     playHaptic,
     playNewOrderSound,
     keepScreenAwake,

@@ -33,7 +33,7 @@ export class FakeClub {
   constructor({ email, password, clubName }, { nodeId, emitter }) {
     const [clubId, userId] = [randomUUID(), randomUUID()];
     Object.assign(this, { password, nodeId, emitter });
-    this.account = { clubId, userId, clubName, email, displayName: 'Martina', isClubAdmin: true };
+    this.account = { clubId, userId, clubName, email, displayName: 'Martina', isClubAdmin: true, isLastAdmin: true };
     this.saveSetting({ ...CLUB_DEFAULTS, type: 'club', id: clubId, name: clubName });
     this.saveSetting({ type: 'user', id: userId, displayName: 'Martina' });
     this.saveSetting({ type: 'roleGrant', id: randomUUID(), userId, role: 'admin' });

@@ -18,6 +18,7 @@ export function createPhoneAdapters(server) {
     openSystemSettings: jest.fn(),
     sharePdf: jest.fn(),
     shareFile: jest.fn(),
+    shareText: jest.fn(),
     playHaptic: jest.fn(),
     playNewOrderSound: jest.fn(),
     keepScreenAwake: jest.fn(() => jest.fn()),

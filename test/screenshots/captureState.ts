@@ -2,11 +2,11 @@ import { expect } from '@playwright/test';
 import { PHONE, TABLET } from '../browser/fixtures';
 import { findLayoutProblems } from './findLayoutProblems';
 
-const OUTPUT_DIRECTORY = 'test-results/screenshots';
+export const OUTPUT_DIRECTORY = 'test-results/screenshots';
 const SMALL_PHONE = { width: 320, height: 568 };
 const LANDSCAPE_PHONE = { width: 844, height: 390 };
 
-const VARIANTS = {
+export const VARIANTS = {
   phone: { viewport: PHONE, language: 'en', theme: 'light', textScale: 1 },
   'phone-de-dark': { viewport: PHONE, language: 'de', theme: 'dark', textScale: 1 },
   'small-de': { viewport: SMALL_PHONE, language: 'de', theme: 'light', textScale: 1 },
