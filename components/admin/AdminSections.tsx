@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DetailsAdminRow, ModulesAdminRow, StatusAdminRow } from '@/components/festivals/FestivalAdminRows';
 import { ArchiveAdminRow, ArticlesAdminRow, CategoriesAdminRow } from '@/components/menu/MenuAdminRows';
+import { TeamAdminRow } from '@/components/team/TeamAdminRow';
 import { AdminSection } from './AdminSection';
 import { ClubAdminRow } from './ClubAdminRow';
 
@@ -15,7 +16,7 @@ export function AdminSections(): ReactElement {
       />
       <AdminSection
         title={t('admin.festival')}
-        rows={[{ component: ModulesAdminRow }, { component: DetailsAdminRow }, { component: StatusAdminRow }]}
+        rows={[{ component: TeamAdminRow }, { component: ModulesAdminRow }, { component: DetailsAdminRow }, { component: StatusAdminRow }]}
       />
       <AdminSection title={t('admin.club')} rows={[{ component: ClubAdminRow }]} />
     </>

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useClub, useFestival, useMenu } from '@/hooks/festival/useFestivalView';
+import { useHasHelpers } from '@/hooks/team/useTeamQueries';
 import type { ReadinessStep } from '@/types/readinessStep';
 
 function useFestivalStep(): ReadinessStep {
@@ -32,6 +33,12 @@ function useClubStep(): ReadinessStep {
   return { title: t('admin.steps.club'), hint: t('admin.steps.clubHint'), icon: 'home', href: '/admin/club', isDone };
 }
 
+function useTeamStep(): ReadinessStep {
+  const { t } = useTranslation();
+  const isDone = useHasHelpers() ?? false;
+  return { title: t('admin.steps.team'), hint: t('admin.steps.teamHint'), icon: 'qr-code', href: '/admin/team/invite', isDone };
+}
+
 function useActivationStep(): ReadinessStep {
   const { t } = useTranslation();
   const isDone = useFestival().status !== 'planned';
@@ -46,5 +53,5 @@ function useActivationStep(): ReadinessStep {
 
 /** Returns the steps of the checklist in order. The hook of a step that does not apply returns `null`. */
 export function useReadinessSteps(): ReadinessStep[] {
-  return compact([useFestivalStep(), useMenuStep(), useClubStep(), useActivationStep()]);
+  return compact([useFestivalStep(), useMenuStep(), useTeamStep(), useClubStep(), useActivationStep()]);
 }

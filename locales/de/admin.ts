@@ -9,6 +9,8 @@ export const admin: typeof en.admin = {
   nextStep: 'Weiter: {{title}}',
   stepDone: 'Erledigt',
   steps: {
+    team: 'Helfer einladen',
+    teamHint: 'Code scannen, Namen eintippen, fertig',
     festival: 'Fest anlegen',
     festivalHint: 'Name, Datum und Betriebsart',
     menu: 'Speisekarte füllen',

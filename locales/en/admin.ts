@@ -7,6 +7,8 @@ export const admin = {
   nextStep: 'Next: {{title}}',
   stepDone: 'Done',
   steps: {
+    team: 'Invite your helpers',
+    teamHint: 'They scan a code and type their name',
     festival: 'Create the festival',
     festivalHint: 'Name, dates and operation mode',
     menu: 'Fill the menu',
