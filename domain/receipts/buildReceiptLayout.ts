@@ -1,4 +1,4 @@
-import { compact, sumBy } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import type { Language } from '../accounts/authSchemas';
 import { formatDateTime } from '../formatting/formatDates';
 import { formatMoney } from '../formatting/formatMoney';
@@ -6,7 +6,7 @@ import { calculateChange } from '../money/calculateChange';
 import { getRegisterCode } from '../registers/registerState';
 import type { Stamped } from '../sync/records';
 import type { Receipt } from './receipt';
-import type { ReceiptLine } from './receiptContent';
+import { sumDiscounts, type ReceiptLine, type Seller } from './receiptContent';
 import { RECEIPT_LABELS, type ReceiptLabels } from './receiptLabels';
 
 export interface ReceiptRow {
@@ -74,7 +74,7 @@ function buildItemRows({ lines, depositReturns, voucherCode }: Receipt, labels: 
       unitCents: depositCents,
     })),
   ]);
-  const discountCents = sumBy(lines, (line) => line.discountCents);
+  const discountCents = sumDiscounts(lines);
   return discountCents === 0
     ? rows
     : [...rows, { label: `${labels.voucher} ${voucherCode ?? ''}`, cents: -discountCents }];
@@ -90,6 +90,13 @@ function buildPaymentRows(receipt: Receipt, labels: ReceiptLabels): AmountRow[] 
   return [...tipRows, { label: labels.cashGiven, cents: receipt.cashGivenCents }, ...changeRows];
 }
 
+export function formatSellerDetails({ address, taxNumber }: Seller, language: Language): string[] {
+  return compact([
+    address && `${address.street}, ${address.postalCode} ${address.city}`,
+    taxNumber && `${RECEIPT_LABELS[language].taxNumber} ${taxNumber}`,
+  ]);
+}
+
 export function buildReceiptLayout(receipt: Stamped<Receipt>, language: Language): ReceiptLayout {
   const labels = RECEIPT_LABELS[language];
   const { seller, reversal, firstOrderAt } = receipt;
@@ -103,10 +110,7 @@ export function buildReceiptLayout(receipt: Stamped<Receipt>, language: Language
       receipt.tableNo !== null && `${labels.table} ${receipt.tableNo}`,
     ]).join(' · '),
     sellerName: seller.name,
-    sellerDetails: compact([
-      seller.address && `${seller.address.street}, ${seller.address.postalCode} ${seller.address.city}`,
-      seller.taxNumber && `${labels.taxNumber} ${seller.taxNumber}`,
-    ]),
+    sellerDetails: formatSellerDetails(seller, language),
     issuedAt: formatDateTime(receipt.createdAt, seller.timeZone, language),
     itemRows: buildItemRows(receipt, labels).map(formatRow),
     totalRow: formatRow({ label: labels.total, cents: receipt.totalCents }),

@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import { z } from 'zod';
+import { LIMITS } from '../common/limits';
 import {
   counterSchema,
   idSchema,
@@ -27,6 +28,12 @@ const uncheckedReceiptSchema = receiptContentSchema.extend({
   paymentType: z.enum(['cash', 'voucher']),
   promotionId: idSchema.nullable(),
   voucherCode: nameSchema.nullable(),
+  /** The index of `voucherCode` in the promotion's `codes`, so that uses can be counted without the promotion. */
+  voucherIndex: z
+    .int()
+    .min(0)
+    .max(LIMITS.vouchersPerBatch - 1)
+    .nullable(),
   /** Set on a reversal: identifies the original receipt. */
   reversal: z
     .object({

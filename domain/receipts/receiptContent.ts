@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { clubSchema } from '../accounts/accountSettings';
 import { LIMITS } from '../common/limits';
@@ -60,3 +61,11 @@ export type DepositReturn = z.infer<typeof depositReturnSchema>;
 export type Seller = z.infer<typeof sellerSchema>;
 export type ReceiptContent = z.infer<typeof receiptContentSchema>;
 export type VatTotal = z.infer<typeof vatTotalSchema>;
+
+export function sumDiscounts(lines: ReceiptLine[]): number {
+  return sumBy(lines, (line) => line.discountCents);
+}
+
+export function sumDepositReturns(depositReturns: DepositReturn[]): number {
+  return sumBy(depositReturns, ({ count, depositCents }) => count * depositCents);
+}

@@ -13,9 +13,12 @@ import {
 } from '@wimpel/domain/orders/lineActions';
 import { createPayment } from '@wimpel/domain/receipts/createPayment';
 import { createReversal } from '@wimpel/domain/receipts/createReversal';
-import { applyToRegister, INITIAL_REGISTER_STATE } from '@wimpel/domain/registers/registerState';
+import { createDepositReturn } from '@wimpel/domain/receipts/depositReturns';
+import { applyToRegister, createShiftOpening, INITIAL_REGISTER_STATE } from '@wimpel/domain/registers/registerState';
+import { createCashBookEntry, createCounterEntry } from '@wimpel/domain/shifts/cashBook';
+import { calculateExpectedCash } from '@wimpel/domain/shifts/shiftTotals';
 import { stampRecords } from '@wimpel/domain/sync/operation';
-import { recordSchema } from '@wimpel/domain/sync/records';
+import { filterRecords, recordSchema } from '@wimpel/domain/sync/records';
 
 function createLine(name, unitPriceCents, vatRate) {
   return {
@@ -34,6 +37,15 @@ function createLine(name, unitPriceCents, vatRate) {
 
 export const BEER = createLine('Beer', 400, 19);
 export const SAUSAGE = createLine('Sausage', 350, 7);
+export const STEIN = { ...createLine('Stein', 400, 19), depositCents: 200 };
+
+export function createVoucher(kind, value) {
+  return { promotion: { id: randomUUID(), kind, value }, code: 'FEST', index: 0 };
+}
+
+export function returnSteins(count) {
+  return [{ count, depositCents: STEIN.depositCents, vatRate: STEIN.vatRate }];
+}
 
 /**
  * One order and the actions on it, for domain tests. An action applies to the current first line.
@@ -58,6 +70,10 @@ export class OrderScenario {
     return this.state.lines[0];
   }
 
+  get expectedCents() {
+    return calculateExpectedCash(this.register.openShift.floatCents, this.register.shiftTotals);
+  }
+
   /** Each operation takes one minute. */
   write(buildRecords) {
     const records = buildRecords({ register: this.register, createId: randomUUID }).map((record) =>
@@ -69,6 +85,25 @@ export class OrderScenario {
     this.register = stampedRecords.reduce(applyToRegister, this.register);
     this.records.push(...stampedRecords);
     return stampedRecords.find((record) => record.type !== 'shiftOpening');
+  }
+
+  openShift(floatCents) {
+    this.write((context) => [createShiftOpening(floatCents, context)]);
+  }
+
+  returnDeposit(depositReturns) {
+    return this.write((context) => createDepositReturn(this.club, depositReturns, context));
+  }
+
+  bookCash(direction, amountCents) {
+    return this.write((context) =>
+      createCashBookEntry({ direction, amountCents, kind: 'safeTransfer', reason: 'Safe' }, context),
+    );
+  }
+
+  correctCash(entry) {
+    const laterEntries = filterRecords(this.records, 'cashBookEntry');
+    return this.write((context) => createCounterEntry({ entry, laterEntries, reason: 'Mistake' }, context));
   }
 
   deliver(qty, line = this.line) {
