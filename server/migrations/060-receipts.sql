@@ -21,6 +21,9 @@ create table receipts (
 
 -- Not unique: a cloned device's duplicate number is booked and flagged, because its cash has moved.
 create index on receipts (register_id, number);
+create index on receipts (shift_id);
+create index on receipts (reversed_receipt_id) where reversed_receipt_id is not null;
+create index on receipts (promotion_id, voucher_code, created_at) where promotion_id is not null;
 
 create table receipt_lines (
   club_id uuid not null,
@@ -40,3 +43,18 @@ create table receipt_lines (
   created_at timestamptz not null,
   primary key (receipt_id, line_id, club_id)
 );
+
+create table deposit_returns (
+  club_id uuid not null,
+  receipt_id uuid not null,
+  position integer not null,
+  festival_id uuid not null,
+  shift_id uuid not null,
+  count integer not null,
+  deposit_cents integer not null,
+  vat_rate integer not null,
+  created_at timestamptz not null,
+  primary key (receipt_id, position, club_id)
+);
+
+create index on deposit_returns (festival_id);

@@ -16,6 +16,18 @@ export async function projectReceipts({ db, clubId, festivalId, records }: Booki
     lines.map((line) => ({ clubId, festivalId, receiptId: id, createdAt, ...line })),
   );
 
+  const depositRows = receipts.flatMap(({ id, shiftId, createdAt, depositReturns }) =>
+    depositReturns.map((fields, position) => ({
+      clubId,
+      festivalId,
+      receiptId: id,
+      position,
+      shiftId,
+      createdAt,
+      ...fields,
+    })),
+  );
   await insertRows(db, 'receipts', receiptRows);
   await insertRows(db, 'receiptLines', lineRows);
+  await insertRows(db, 'depositReturns', depositRows);
 }

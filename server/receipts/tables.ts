@@ -1,5 +1,5 @@
 import type { Receipt } from '@wimpel/domain/receipts/receipt';
-import type { ReceiptLine } from '@wimpel/domain/receipts/receiptContent';
+import type { DepositReturn, ReceiptLine } from '@wimpel/domain/receipts/receiptContent';
 import type { Stamped } from '@wimpel/domain/sync/records';
 import type { FestivalColumns } from '../database/tables';
 
@@ -24,4 +24,7 @@ export interface ReceiptTables {
   receipts: FestivalColumns &
     Pick<Stamped<Receipt>, (typeof RECEIPT_FIELDS)[number]> & { reversedReceiptId: string | null };
   receiptLines: FestivalColumns & ReceiptLine & { receiptId: string; createdAt: string };
+  /** `count` is negative on a reversal. */
+  depositReturns: FestivalColumns &
+    DepositReturn & { receiptId: string; position: number; shiftId: string; createdAt: string };
 }

@@ -1,0 +1,6 @@
+import type { HistoryEntry } from '@wimpel/domain/history/historyEntry';
+import type { FestivalColumns } from '../database/tables';
+
+export interface HistoryTables {
+  historyEntries: FestivalColumns & HistoryEntry;
+}

@@ -1,0 +1,105 @@
+import { countLateMovements, type ShiftListItem, type ShiftSummary } from '@wimpel/domain/shifts/shiftSummary';
+import { calculateExpectedCash, EMPTY_SHIFT_TOTALS, type ShiftTotals } from '@wimpel/domain/shifts/shiftTotals';
+import { sql } from 'kysely';
+import { isAnyOf } from '../database/isAnyOf';
+import type { FestivalScope } from '../database/tables';
+import { HttpError } from '../http/HttpError';
+
+const MAX_LISTED_SHIFTS = 2000;
+
+export async function loadShiftTotals(
+  { db, clubId, festivalId }: FestivalScope,
+  shiftIds: string[],
+): Promise<Map<string, ShiftTotals>> {
+  if (shiftIds.length === 0) return new Map();
+  const rows = await db
+    .selectFrom('shiftTotals')
+    .select(['shiftId', 'totals'])
+    .where((builder) => builder.and({ clubId, festivalId }))
+    .where(isAnyOf('shiftId', shiftIds))
+    .execute();
+  return new Map(rows.map(({ shiftId, totals }) => [shiftId, totals]));
+}
+
+/** Throws 404 if the festival has no such shift. */
+export async function getShiftSummary(scope: FestivalScope, id: string): Promise<ShiftSummary> {
+  const { db, clubId, festivalId } = scope;
+  const row = await db
+    .selectFrom('shifts')
+    .leftJoin('records', (join) => join.onRef('records.id', '=', 'closingId').on('records.clubId', '=', clubId))
+    .select(['shifts.id', 'number', 'registerId', 'userId', 'openedAt', 'floatCents', 'softwareVersion', 'body'])
+    .where((builder) => builder.and({ 'shifts.clubId': clubId, 'shifts.festivalId': festivalId, 'shifts.id': id }))
+    .executeTakeFirst();
+  if (!row) throw new HttpError('notFound', `shift ${id} does not exist`);
+
+  const { body, ...shift } = row;
+  const totals = (await loadShiftTotals(scope, [id])).get(id) ?? EMPTY_SHIFT_TOTALS;
+  return { shift, totals, closing: body?.type === 'shiftClosing' ? body : null };
+}
+
+/** Returns the open shifts, then the closed ones, each newest first. */
+export async function listShifts(scope: FestivalScope): Promise<ShiftListItem[]> {
+  const { db, clubId, festivalId } = scope;
+  const rows = await db
+    .selectFrom('shifts')
+    .select((builder) => [
+      'id',
+      'registerId',
+      'userId',
+      'openedAt',
+      'closedAt',
+      'floatCents',
+      'countedCents',
+      builder
+        .selectFrom('shiftClosings')
+        .select('totals')
+        .where('shiftClosings.clubId', '=', clubId)
+        .whereRef('shiftClosings.id', '=', 'shifts.closingId')
+        .as('closedTotals'),
+      builder
+        .selectFrom('registers')
+        .innerJoin('deviceContacts', 'deviceContacts.deviceId', 'registers.deviceId')
+        .select('lastContactAt')
+        .where((inner) => inner.and({ 'registers.clubId': clubId, 'registers.festivalId': festivalId }))
+        .where((inner) => inner.and({ 'deviceContacts.clubId': clubId, 'deviceContacts.festivalId': festivalId }))
+        .whereRef('registers.id', '=', 'shifts.registerId')
+        .as('lastContactAt'),
+    ])
+    .where((builder) => builder.and({ clubId, festivalId }))
+    .orderBy(sql`closed_at is not null`)
+    .orderBy('openedAt', 'desc')
+    .limit(MAX_LISTED_SHIFTS)
+    .execute();
+  const totalsByShiftId = await loadShiftTotals(
+    scope,
+    rows.map((row) => row.id),
+  );
+
+  return rows.map(({ floatCents, closedTotals, ...shift }) => {
+    const totals = totalsByShiftId.get(shift.id) ?? EMPTY_SHIFT_TOTALS;
+    return {
+      ...shift,
+      expectedCents: calculateExpectedCash(floatCents, totals),
+      lateMovementCount: countLateMovements(totals, closedTotals ?? totals),
+    };
+  });
+}
+
+/** Reads one row per shift, however many sales it has. */
+export async function loadDepositOutstanding({ db, clubId, festivalId }: FestivalScope): Promise<number> {
+  const { cents } = await db
+    .selectFrom('shiftTotals')
+    .select(sql<number>`coalesce(sum(deposit_balance_cents), 0)::bigint`.as('cents'))
+    .where((builder) => builder.and({ clubId, festivalId }))
+    .executeTakeFirstOrThrow();
+  return cents;
+}
+
+export async function listRemotelyClosedShiftIds({ db, clubId, festivalId }: FestivalScope): Promise<string[]> {
+  const rows = await db
+    .selectFrom('shiftClosings')
+    .select('shiftId')
+    .where((builder) => builder.and({ clubId, festivalId, isRemote: true }))
+    .execute();
+  return rows.map((row) => row.shiftId);
+}
