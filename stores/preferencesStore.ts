@@ -3,6 +3,14 @@ import type { StoreApi } from 'zustand';
 import type { KeyValueStorage } from '@/types/adapters';
 import { loadPersistedStore } from './loadPersistedStore';
 
+/** A stand that sells everything on one table number. */
+export interface CounterSale {
+  festivalId: string;
+  tableNo: number;
+  /** The goods are handed over at once, so they never appear on a counter board. */
+  isDelivered: boolean;
+}
+
 /** Choices that belong to the device, not to a user. */
 export interface Preferences {
   language: Language | 'system';
@@ -10,6 +18,7 @@ export interface Preferences {
   textScale: number;
   isMenuClustered: boolean;
   isSoundEnabled: boolean;
+  counterSale: CounterSale | null;
 }
 
 export type PreferencesStore = StoreApi<Preferences>;
@@ -20,6 +29,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   textScale: 1,
   isMenuClustered: true,
   isSoundEnabled: true,
+  counterSale: null,
 };
 
 export function loadPreferencesStore(storage: KeyValueStorage): Promise<PreferencesStore> {

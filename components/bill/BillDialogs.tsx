@@ -7,13 +7,14 @@ import { LineOptionsSheet } from '@/components/ordering/LineOptionsSheet';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { useLineActions } from '@/hooks/bill/useLineActions';
+import { usePermission } from '@/hooks/festival/useFestivalView';
 import { formatQuantities } from '@/utils/formatQuantities';
 import { CancelSheet } from './CancelSheet';
 import { MoveSheet } from './MoveSheet';
 
 export type BillDialog =
   | { kind: 'lineActions' | 'paidLineActions' | 'paidLineRefusal' | 'change'; line: LineState }
-  | { kind: 'selectionActions' | 'cancel' | 'move'; selections: LineSelection[] };
+  | { kind: 'selectionActions' | 'cancellation' | 'writeOff' | 'move'; selections: LineSelection[] };
 
 interface BillDialogsProps {
   dialog: BillDialog;
@@ -24,6 +25,7 @@ interface BillDialogsProps {
 export function BillDialogs({ dialog, onChange }: BillDialogsProps): ReactElement {
   const { t } = useTranslation();
   const { changeLine } = useLineActions();
+  const canWriteOff = usePermission('manageCash');
   const onClose = (): void => onChange(null);
 
   const buildActions = (selections: LineSelection[]): SheetAction[] => [
@@ -37,18 +39,25 @@ export function BillDialogs({ dialog, onChange }: BillDialogsProps): ReactElemen
       label: t('bill.cancelTitle'),
       icon: 'close-circle',
       tone: 'red',
-      onPress: () => onChange({ kind: 'cancel', selections }),
+      onPress: () => onChange({ kind: 'cancellation', selections }),
     },
   ];
 
   switch (dialog.kind) {
     case 'selectionActions': {
       const subtitle = formatQuantities(dialog.selections.map(({ line, qty }) => ({ name: line.name, qty })));
+      const writeOffAction: SheetAction = {
+        label: t('bill.writeOffTitle'),
+        description: t('bill.writeOffHint'),
+        icon: 'remove-circle',
+        tone: 'amber',
+        onPress: () => onChange({ ...dialog, kind: 'writeOff' }),
+      };
       return (
         <ActionSheet
           title={t('bill.selectedItems')}
           subtitle={subtitle}
-          actions={buildActions(dialog.selections)}
+          actions={[...buildActions(dialog.selections), ...(canWriteOff ? [writeOffAction] : [])]}
           onClose={onClose}
         />
       );
@@ -112,8 +121,9 @@ export function BillDialogs({ dialog, onChange }: BillDialogsProps): ReactElemen
           onClose={onClose}
         />
       );
-    case 'cancel':
-      return <CancelSheet selections={dialog.selections} onClose={onClose} />;
+    case 'cancellation':
+    case 'writeOff':
+      return <CancelSheet kind={dialog.kind} selections={dialog.selections} onClose={onClose} />;
     case 'move':
       return <MoveSheet lines={dialog.selections.map(({ line }) => line)} onClose={onClose} />;
   }

@@ -3,6 +3,8 @@ import { sumBy } from 'es-toolkit';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeductionSheet, type DeductionKind } from '@/components/payment/DeductionSheet';
+import { Deductions } from '@/components/payment/Deductions';
 import { PaymentLayout } from '@/components/payment/PaymentLayout';
 import { FestivalScreen } from '@/components/shell/FestivalScreen';
 import type { TableProps } from '@/components/tables/TableRoute';
@@ -11,8 +13,7 @@ import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { EmptyCard } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import { useLineSelection } from '@/hooks/bill/useLineSelection';
-import { usePayment } from '@/hooks/bill/usePayment';
+import { useBillPayment } from '@/hooks/bill/useBillPayment';
 import { useTableLines } from '@/hooks/tables/useTableLines';
 import { BillDialogs, type BillDialog } from './BillDialogs';
 import { DueLines } from './DueLines';
@@ -25,10 +26,10 @@ export function BillScreen({ tableNo }: TableProps): ReactElement {
   const { t } = useTranslation();
   const lines = useTableLines(tableNo);
   const dueLines = lines.filter(isLineDue);
-  const selection = useLineSelection(dueLines);
+  const { selection, payment } = useBillPayment(tableNo, dueLines);
   const { selections } = selection;
-  const payment = usePayment(tableNo, selections, (receipt) => router.replace(`/receipt/${receipt.id}?isNew=true`));
   const [dialog, setDialog] = useState<BillDialog | null>(null);
+  const [deductionKind, setDeductionKind] = useState<DeductionKind | null>(null);
   const openItemCount = sumBy(dueLines, (line) => line.unpaidQty);
   const openOrderScreen = (): void => router.replace(`/table/${tableNo}`);
 
@@ -76,6 +77,7 @@ export function BillScreen({ tableNo }: TableProps): ReactElement {
             selection={selection}
             onOpenActions={(line) => setDialog({ kind: 'lineActions', line })}
           />
+          <Deductions payment={payment} onAdd={setDeductionKind} />
           {settledLines}
         </PaymentLayout>
       ) : (
@@ -96,6 +98,9 @@ export function BillScreen({ tableNo }: TableProps): ReactElement {
         </ScrollBody>
       )}
       {dialog && <BillDialogs key={dialog.kind} dialog={dialog} onChange={setDialog} />}
+      {deductionKind && (
+        <DeductionSheet kind={deductionKind} payment={payment} onClose={() => setDeductionKind(null)} />
+      )}
     </FestivalScreen>
   );
 }

@@ -18,6 +18,7 @@ export interface AmountFeedback {
 
 interface AmountSheetProps {
   title: string;
+  confirmLabel?: string;
   /** Returns the line below the amount, such as the resulting change. */
   getFeedback: (cents: number) => AmountFeedback;
   onConfirm: (cents: number) => void;
@@ -26,7 +27,14 @@ interface AmountSheetProps {
 }
 
 /** Takes an amount on a large keypad. */
-export function AmountSheet({ title, getFeedback, onConfirm, onClose, children }: AmountSheetProps): ReactElement {
+export function AmountSheet({
+  title,
+  confirmLabel,
+  getFeedback,
+  onConfirm,
+  onClose,
+  children,
+}: AmountSheetProps): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const [text, setText] = useState('');
@@ -59,7 +67,7 @@ export function AmountSheet({ title, getFeedback, onConfirm, onClose, children }
         onBackspace={() => setText((current) => current.slice(0, -1))}
         extraKey={{ label: t('common.decimalSeparator'), onPress: () => appendCharacter('.') }}
       />
-      <Button label={t('common.apply')} isDisabled={!isValid} onPress={confirmAmount} />
+      <Button label={confirmLabel ?? t('common.apply')} isDisabled={!isValid} onPress={confirmAmount} />
     </Sheet>
   );
 }

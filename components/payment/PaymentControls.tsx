@@ -14,6 +14,19 @@ export function PaymentControls({ payment }: { payment: PaymentState }): ReactEl
   const styles = useStyles();
   const formatMoney = useFormatMoney();
 
+  if (payment.totalCents < 0) {
+    return (
+      <Row accessible wraps role="status" justify="space-between" style={[styles.result, styles.payout]}>
+        <Text variant="heading" color="amber">
+          {t('payment.guestGets')}
+        </Text>
+        <Text variant="amountLarge" color="amber">
+          {formatMoney(-payment.totalCents)}
+        </Text>
+      </Row>
+    );
+  }
+
   return (
     <Column>
       <Row accessible wraps justify="space-between">
@@ -58,4 +71,5 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.tones.green.tint,
   },
   short: { backgroundColor: colors.tones.red.tint },
+  payout: { backgroundColor: colors.tones.amber.tint },
 }));

@@ -24,7 +24,7 @@ interface PaymentLayoutProps {
 export function PaymentLayout({ payment, children }: PaymentLayoutProps): ReactElement {
   const { t } = useTranslation();
   const { isWide, isShort } = useLayout();
-  const amount = useFormatMoney()(payment.dueCents);
+  const amount = useFormatMoney()(Math.abs(payment.dueCents));
   const controls = <PaymentControls payment={payment} />;
   // The button sits where "Send & pay" was, and another device can change the total at any moment.
   const payButton = (
@@ -33,7 +33,7 @@ export function PaymentLayout({ payment, children }: PaymentLayoutProps): ReactE
         variant="confirm"
         maxScale={BAR_MAX_SCALE}
         icon="checkmark"
-        label={t('payment.take', { amount })}
+        label={t(payment.dueCents < 0 ? 'payment.payOut' : 'payment.take', { amount })}
         isDisabled={!payment.canPay}
         onPress={payment.pay}
       />

@@ -1,4 +1,4 @@
-import { calculateChange } from '@wimpel/domain/money/calculateChange';
+import { getCashInstruction } from '@wimpel/domain/receipts/getCashInstruction';
 import type { Receipt } from '@wimpel/domain/receipts/receipt';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,23 +10,11 @@ import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useFormatMoney } from '@/hooks/useLanguage';
 
-interface Instruction {
-  kind: 'payOut' | 'giveChange' | 'paidExactly';
-  cents: number;
-}
-
-function getInstruction(receipt: Receipt): Instruction {
-  const dueCents = receipt.totalCents + receipt.tipCents;
-  if (dueCents < 0) return { kind: 'payOut', cents: -dueCents };
-  const changeCents = calculateChange(receipt);
-  return changeCents > 0 ? { kind: 'giveChange', cents: changeCents } : { kind: 'paidExactly', cents: dueCents };
-}
-
 /** What to hand the guest right after a payment or reversal. */
 export function CashInstruction({ receipt }: { receipt: Receipt }): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
-  const { kind, cents } = getInstruction(receipt);
+  const { kind, cents } = getCashInstruction(receipt);
   const tone = kind === 'payOut' ? 'amber' : 'green';
 
   return (

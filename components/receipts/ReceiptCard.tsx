@@ -1,21 +1,10 @@
 import type { ReceiptLayout } from '@wimpel/domain/receipts/buildReceiptLayout';
 import type { ReactElement } from 'react';
 import { Card, Divider } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
+import { Column } from '@/components/ui/Layout';
 import { LeaderRow } from '@/components/ui/LeaderRow';
 import { Text } from '@/components/ui/Text';
-
-function Captions({ lines }: { lines: string[] }): ReactElement {
-  return (
-    <Column gap="none">
-      {lines.map((line) => (
-        <Text key={line} variant="caption" color="muted">
-          {line}
-        </Text>
-      ))}
-    </Column>
-  );
-}
+import { Captions, TotalRow } from './ReceiptRows';
 
 export function ReceiptCard({ layout }: { layout: ReceiptLayout }): ReactElement {
   return (
@@ -31,10 +20,7 @@ export function ReceiptCard({ layout }: { layout: ReceiptLayout }): ReactElement
       </Column>
       <Divider />
       <Column>
-        <Row accessible wraps justify="space-between">
-          <Text variant="heading">{layout.totalRow.label}</Text>
-          <Text variant="title">{layout.totalRow.amount}</Text>
-        </Row>
+        <TotalRow {...layout.totalRow} />
         {layout.paymentRows.map((row) => (
           <LeaderRow key={row.label} {...row} />
         ))}

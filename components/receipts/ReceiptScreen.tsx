@@ -1,10 +1,12 @@
 import { calculateDueCents } from '@wimpel/domain/orders/tables';
 import { buildReceiptLayout } from '@wimpel/domain/receipts/buildReceiptLayout';
-import { getUnreversedQty } from '@wimpel/domain/receipts/reversedQuantities';
+import type { ReceiptDetails } from '@wimpel/domain/receipts/receiptDetails';
+import { isReversible } from '@wimpel/domain/receipts/reversedQuantities';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FestivalScreen } from '@/components/shell/FestivalScreen';
+import type { TableProps } from '@/components/tables/TableRoute';
 import { ActionSheet } from '@/components/ui/ActionSheet';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
@@ -14,30 +16,26 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
-import type { ReceiptDetails } from '@/hooks/receipts/useReceipt';
 import { useTableLines } from '@/hooks/tables/useTableLines';
 import { useFormatMoney, useLanguage } from '@/hooks/useLanguage';
 import { CashInstruction } from './CashInstruction';
+import { ReceiptActions } from './ReceiptActions';
 import { ReceiptCard } from './ReceiptCard';
 
-function NextSteps({ tableNo }: { tableNo: number | null }): ReactElement {
+function NextSteps({ tableNo }: TableProps): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
-  const dueCents = calculateDueCents(useTableLines(tableNo ?? 0));
+  const dueCents = calculateDueCents(useTableLines(tableNo));
   const nextTable: ButtonProps = { label: t('receipts.nextTable'), onPress: () => router.dismissTo('/') };
   const remainingBill: ButtonProps = {
     label: t('receipts.remainingBill', { amount: formatMoney(dueCents) }),
     onPress: () => router.dismissTo(`/table/${tableNo}/bill`),
   };
 
-  return (
-    <DoubleTapGuard>
-      {dueCents > 0 ? (
-        <ButtonRow secondary={nextTable} primary={remainingBill} />
-      ) : (
-        <Button {...nextTable} trailingIcon="arrow-forward" />
-      )}
-    </DoubleTapGuard>
+  return dueCents > 0 ? (
+    <ButtonRow secondary={nextTable} primary={remainingBill} />
+  ) : (
+    <Button {...nextTable} trailingIcon="arrow-forward" />
   );
 }
 
@@ -47,21 +45,38 @@ export function ReceiptScreen({ receipt, reversals }: ReceiptDetails): ReactElem
   const isNew = useLocalSearchParams().isNew === 'true';
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const layout = buildReceiptLayout(receipt, language);
-  const isReversible = receipt.lines.some((line) => getUnreversedQty(receipt, line.lineId, reversals) > 0);
+  const { tableNo, reversal: original } = receipt;
+  const nextSteps =
+    tableNo === null ? (
+      <Button label={t('common.done')} onPress={() => router.dismissTo('/cash')} />
+    ) : (
+      <NextSteps tableNo={tableNo} />
+    );
 
   return (
     <FestivalScreen
       title={layout.title}
       subtitle={layout.subtitle}
       actions={
-        isReversible && (
+        isReversible(receipt, reversals) && (
           <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={() => setIsMenuOpen(true)} />
         )
       }
     >
-      <ScrollBody footer={isNew && <NextSteps tableNo={receipt.tableNo} />}>
+      <ScrollBody footer={isNew && <DoubleTapGuard>{nextSteps}</DoubleTapGuard>}>
         {isNew && <CashInstruction receipt={receipt} />}
         <ReceiptCard layout={layout} />
+        <ReceiptActions receipt={receipt} layout={layout} />
+        {original && (
+          <ListCard>
+            <ListRow
+              title={t('receipts.numbered', { number: original.number })}
+              subtitle={t('receipts.original')}
+              leading={<IconCircle icon="receipt" tone="green" />}
+              onPress={() => router.push(`/receipt/${original.receiptId}`)}
+            />
+          </ListCard>
+        )}
         {reversals.length > 0 && (
           <ListCard>
             {reversals.map((reversal) => (

@@ -5,12 +5,16 @@ import { ScrollView } from 'react-native';
 import { EmptyMenu } from '@/components/ordering/EmptyMenu';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { BottomBar } from '@/components/ui/BottomBar';
+import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { SidePanel } from '@/components/ui/SidePanel';
 import { SPACING } from '@/constants/theme';
 import { createStyles } from '@/contexts/ThemeContext';
 import { useFestivalView } from '@/hooks/festival/useFestivalView';
+import { useCounterSale } from '@/hooks/tables/useCounterSale';
 import { useLayout } from '@/hooks/useLayout';
+import { ActiveCounterSale } from './ActiveCounterSale';
+import { CounterSaleSheet } from './CounterSaleSheet';
 import { OpenTables } from './OpenTables';
 import { TableActions } from './TableActions';
 import { TableDisplay } from './TableDisplay';
@@ -89,7 +93,24 @@ function TableEntry(): ReactElement {
 export function TablesScreen(): ReactElement {
   const { t } = useTranslation();
   const isEmpty = useFestivalView((view) => view.menu.items.length === 0 && view.orders.length === 0);
-  return <TabScreen title={t('tables.title')}>{isEmpty ? <EmptyMenu /> : <TableEntry />}</TabScreen>;
+  const counterSale = useCounterSale();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const content = counterSale ? <ActiveCounterSale tableNo={counterSale.tableNo} /> : <TableEntry />;
+
+  return (
+    <TabScreen
+      title={t('tables.title')}
+      actions={
+        !isEmpty &&
+        !counterSale && (
+          <IconButton icon="storefront-outline" label={t('tables.counterSale')} onPress={() => setIsSheetOpen(true)} />
+        )
+      }
+    >
+      {isEmpty ? <EmptyMenu /> : content}
+      {isSheetOpen && <CounterSaleSheet onClose={() => setIsSheetOpen(false)} />}
+    </TabScreen>
+  );
 }
 
 const useStyles = createStyles((colors) => ({

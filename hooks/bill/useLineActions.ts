@@ -1,13 +1,14 @@
 import { getLineKey, type LineOptions } from '@wimpel/domain/orders/cart';
 import { getVatRate } from '@wimpel/domain/orders/createOrder';
 import { createCancellation, createLineChange, createTableMove } from '@wimpel/domain/orders/lineActions';
+import type { Cancellation } from '@wimpel/domain/orders/orderRecords';
 import type { LineSelection, LineState } from '@wimpel/domain/orders/orderState';
 import { refreshLine, refreshSelections } from '@wimpel/domain/orders/tables';
 import { useTranslation } from 'react-i18next';
 import { useCommit } from '@/hooks/festival/useCommit';
 
 interface LineActions {
-  cancelLines: (selections: LineSelection[], reason: string) => Promise<unknown>;
+  cancelLines: (selections: LineSelection[], details: Pick<Cancellation, 'kind' | 'reason'>) => Promise<unknown>;
   moveLines: (lines: LineState[], toTableNo: number) => Promise<unknown>;
   changeLine: (line: LineState, changes: LineOptions & { qty: number }) => Promise<unknown>;
 }
@@ -17,11 +18,9 @@ export function useLineActions(): LineActions {
   const commit = useCommit();
 
   return {
-    cancelLines: (selections, reason) =>
+    cancelLines: (selections, details) =>
       commit(({ orders, createId }) =>
-        refreshSelections(selections, orders).map((selection) =>
-          createCancellation(selection, { kind: 'cancellation', reason }, createId),
-        ),
+        refreshSelections(selections, orders).map((selection) => createCancellation(selection, details, createId)),
       ),
 
     moveLines: (lines, toTableNo) =>

@@ -9,9 +9,18 @@ export interface LineSelectionState {
   toggleAll: () => void;
 }
 
-/** Starts with everything selected. After the first manual choice, lines that arrive later stay unselected. */
-export function useLineSelection(dueLines: LineState[]): LineSelectionState {
-  const [qtyByLineId, setQtyByLineId] = useState<Record<string, number> | 'all'>('all');
+/**
+ * Starts with everything selected, or with the lines of `authorId` if it is given. After the first manual
+ * choice, lines that arrive later stay unselected.
+ */
+export function useLineSelection(dueLines: LineState[], authorId?: string): LineSelectionState {
+  const [qtyByLineId, setQtyByLineId] = useState<Record<string, number> | 'all'>(() =>
+    authorId === undefined
+      ? 'all'
+      : Object.fromEntries(
+          dueLines.filter((line) => line.authorId === authorId).map((line) => [line.id, line.unpaidQty]),
+        ),
+  );
   const getSelectedQty = (line: LineState): number =>
     qtyByLineId === 'all' ? line.unpaidQty : Math.min(qtyByLineId[line.id] ?? 0, line.unpaidQty);
   const selections = dueLines.map((line) => ({ line, qty: getSelectedQty(line) })).filter(({ qty }) => qty > 0);

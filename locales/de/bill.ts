@@ -26,4 +26,8 @@ export const bill: typeof en.bill = {
   cancelReasons: ['Vertippt', 'Gast hat umbestellt', 'Ausverkauft', 'Reklamation'],
   alreadyPaid: 'Schon bezahlt',
   keep: 'Behalten',
+  writeOffTitle: 'Ausbuchen',
+  writeOffHint: 'Für Artikel, die niemand mehr bezahlt',
+  writeOffAmount: '{{amount}} ausbuchen',
+  writeOffReasons: ['Ohne Zahlen gegangen', 'Geht aufs Haus', 'Nicht mehr zu klären'],
 };

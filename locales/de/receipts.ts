@@ -16,4 +16,12 @@ export const receipts: typeof en.receipts = {
   fullyReversed: 'Nichts mehr zu stornieren',
   askCashier: 'Frag an der Kasse',
   askCashierHint: 'Du kannst nur eigene Belege deiner laufenden Schicht stornieren.',
+  title: 'Beleg',
+  numbered: 'Beleg {{number}}',
+  original: 'Der stornierte Beleg',
+  last: 'Letzter Beleg',
+  share: 'Teilen',
+  reverseAndTake: 'Stornieren, {{amount}} kassieren',
+  refundReason: 'Zu viel bezahlt',
+  refundHint: 'Nur das Geld geht zurück. Die Bestellung bleibt, wie sie ist.',
 };

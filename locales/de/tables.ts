@@ -18,4 +18,13 @@ export const tables: typeof en.tables = {
   served: 'Serviert',
   queued: 'Wartet',
   draft: 'Entwurf',
+  counterSale: 'Direktverkauf',
+  counterSaleHint: 'Eine Tischnummer für den ganzen Stand',
+  counterSaleActive:
+    'Dieses Handy verkauft auf Tisch {{tableNo}} und zeigt nach dem Kassieren gleich wieder die Artikel.',
+  handOver: 'Sofort ausgeben',
+  handOverHint: 'An der Ausgabe erscheint nichts.',
+  startSelling: 'Verkauf starten',
+  keepSelling: 'Verkaufen',
+  endCounterSale: 'Zu den Tischen',
 };

@@ -24,4 +24,8 @@ export const bill = {
   cancelReasons: ['Entered by mistake', 'Guest changed their mind', 'Sold out', 'Complaint'],
   alreadyPaid: 'Already paid',
   keep: 'Keep',
+  writeOffTitle: 'Write off',
+  writeOffHint: 'For items that nobody will pay',
+  writeOffAmount: 'Write off {{amount}}',
+  writeOffReasons: ['Left without paying', 'On the house', 'Cannot be traced'],
 };

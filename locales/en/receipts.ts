@@ -14,4 +14,12 @@ export const receipts = {
   fullyReversed: 'Nothing left to reverse',
   askCashier: 'Ask the cashier',
   askCashierHint: 'You can reverse only your own receipts from your current shift.',
+  title: 'Receipt',
+  numbered: 'Receipt {{number}}',
+  original: 'The reversed receipt',
+  last: 'Last receipt',
+  share: 'Share',
+  reverseAndTake: 'Reverse and take {{amount}}',
+  refundReason: 'Paid too much',
+  refundHint: 'Only the money goes back. The order stays as it is.',
 };

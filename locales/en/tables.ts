@@ -16,4 +16,12 @@ export const tables = {
   served: 'Served',
   queued: 'Queued',
   draft: 'Draft',
+  counterSale: 'Counter sale',
+  counterSaleHint: 'One table number for the whole stand',
+  counterSaleActive: 'This phone sells on table {{tableNo}} and returns to the articles after each payment.',
+  handOver: 'Hand over at once',
+  handOverHint: 'Nothing appears on the counter board.',
+  startSelling: 'Start selling',
+  keepSelling: 'Keep selling',
+  endCounterSale: 'Back to tables',
 };

@@ -1,0 +1,1 @@
+export { CloseFestivalScreen as default } from '@/components/closing/CloseFestivalScreen';

@@ -1,0 +1,1 @@
+export { PromotionListScreen as default } from '@/components/vouchers/PromotionListScreen';

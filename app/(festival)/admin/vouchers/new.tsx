@@ -1,0 +1,1 @@
+export { PromotionFormScreen as default } from '@/components/vouchers/PromotionFormScreen';

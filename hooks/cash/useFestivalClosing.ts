@@ -1,0 +1,16 @@
+import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
+import type { Festival } from '@wimpel/domain/festivals/festival';
+import type { ClosingChecklist } from '@wimpel/domain/shifts/closingChecklist';
+import { useSaveSettings } from '@/hooks/festival/useSaveSettings';
+import { fetchClosingChecklist } from '@/services/api/cashApi';
+import { setFestivalStatus } from '@/services/api/festivalsApi';
+import { useLiveQuery } from './cashQueries';
+
+export function useClosingChecklist(): UseQueryResult<ClosingChecklist> {
+  return useLiveQuery(['closingChecklist'], fetchClosingChecklist);
+}
+
+export function useChangeFestivalStatus(): UseMutationResult<Festival, Error, 'active' | 'closed'> {
+  const saveStatus = useSaveSettings(setFestivalStatus);
+  return useMutation({ mutationFn: (status) => saveStatus(status) });
+}

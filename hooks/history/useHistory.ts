@@ -1,0 +1,70 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import {
+  HISTORY_PAGE_SIZE,
+  matchesHistoryFilter,
+  type HistoryEntry,
+  type HistoryFilter,
+} from '@wimpel/domain/history/historyEntry';
+import { useState } from 'react';
+import { useFestivalContext } from '@/contexts/FestivalContext';
+import { useOwnLogQuery, useRefetchAfterUpload, type CombinedQuery } from '@/hooks/cash/cashQueries';
+import { useFestivalView } from '@/hooks/festival/useFestivalView';
+import { fetchHistoryPage } from '@/services/api/cashApi';
+import { readOwnHistory } from '@/services/history/ownHistory';
+
+const RECENT_ENTRY_COUNT = 5;
+
+interface HistoryState extends CombinedQuery<HistoryEntry[]> {
+  /** No node answers, so the list holds only what this device wrote. */
+  isDeviceOnly: boolean;
+  hasMore: boolean;
+  loadMore: () => void;
+}
+
+/** Pages through the festival's history, or through the device's own while there is no connection. */
+export function useHistory(filter: HistoryFilter): HistoryState {
+  const { api, festivalId } = useFestivalContext();
+  const isOnline = useFestivalView((view) => view.connection === 'online');
+  const isEnabled = useIsFocused() && isOnline;
+  const [ownLimit, setOwnLimit] = useState(HISTORY_PAGE_SIZE);
+
+  const remote = useInfiniteQuery({
+    queryKey: [festivalId, 'history', filter],
+    queryFn: ({ pageParam }) => fetchHistoryPage(api, { ...filter, beforeId: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => (page.hasMore ? page.entries.at(-1)?.id : undefined),
+    enabled: isEnabled,
+    gcTime: 0,
+  });
+  useRefetchAfterUpload(remote.refetch, isEnabled);
+
+  const isDeviceOnly = !isOnline || remote.isError;
+  const own = useOwnLogQuery(
+    ['history', filter, ownLimit],
+    (replica) => readOwnHistory(replica, (entry) => matchesHistoryFilter(entry, filter), ownLimit),
+    isDeviceOnly,
+  );
+
+  if (isDeviceOnly) {
+    const { data, error, refetch } = own;
+    const loadMore = (): void => setOwnLimit((data?.entries.length ?? 0) + HISTORY_PAGE_SIZE);
+    return { data: data?.entries, error, refetch, isDeviceOnly, hasMore: data?.hasMore ?? false, loadMore };
+  }
+  return {
+    data: remote.data?.pages.flatMap((page) => page.entries),
+    error: null,
+    refetch: remote.refetch,
+    isDeviceOnly,
+    hasMore: remote.hasNextPage,
+    loadMore: () => void remote.fetchNextPage(),
+  };
+}
+
+/** Returns the newest entries that concern this device's purse. */
+export function useRecentCashEntries(): HistoryEntry[] | undefined {
+  const { data } = useOwnLogQuery(['recentCash'], (replica) =>
+    readOwnHistory(replica, (entry) => entry.shiftId !== null, RECENT_ENTRY_COUNT),
+  );
+  return data?.entries;
+}
