@@ -1,6 +1,8 @@
 import { DEMO_MENU } from '@/dev/demo/demoMenu';
 import { seedOpenTables } from '@/dev/demo/seedOpenTables';
+import { typeVoucherCode } from '../browser/cashSteps';
 import { expect, test } from '../browser/fixtures';
+import { addPromotion } from '../support/cashActions';
 import { captureState } from './captureState';
 
 test.use({ festivalOptions: { menu: DEMO_MENU } });
@@ -57,4 +59,31 @@ test('line actions', async ({ openAppAs }) => {
   await app.press('Move to another table');
   await app.pressKeys(14);
   await captureState(app, 'bill-move');
+});
+
+test('deductions', async ({ openAppAs, festival }) => {
+  await addPromotion(festival);
+  const app = await openAppAs('waiter');
+  await app.openBill(5);
+  await typeVoucherCode(app, 'FETS');
+  await captureState(app, 'bill-voucher-unknown');
+  await app.fill('Voucher code', 'FEST');
+  await app.press('Continue');
+  await captureState(app, 'bill-voucher');
+  await app.press('Deposit return');
+  await app.press('10 more: €2.00 deposit');
+  await app.press('Deduct €20.00');
+  await captureState(app, 'bill-payout');
+});
+
+test('counter sale', async ({ openAppAs }) => {
+  const app = await openAppAs('waiter');
+  await captureState(app, 'counter-sale-entry');
+  await app.press('Counter sale');
+  await app.pressKeys(90);
+  await captureState(app, 'counter-sale-start');
+  await app.press('Start selling');
+  await captureState(app, 'counter-sale-grid');
+  await app.press('Back');
+  await captureState(app, 'counter-sale-active');
 });

@@ -1,0 +1,16 @@
+import { expect, test } from '../browser/fixtures';
+import { bookDoublePayment } from '../support/cashActions';
+
+test('refunding a double payment resolves it and keeps the goods sold', async ({ openAppAs, festival }) => {
+  await bookDoublePayment(festival, 7);
+  const app = await openAppAs('cashier');
+  await app.openTab('Cash');
+  await app.press('Review 1 open');
+  await app.press('Refund €8.00');
+  await app.press('Reverse and pay out €8.00');
+  await expect(app.getByRole('heading', 'Reversal receipt 1')).toBeVisible();
+  await app.press('Back');
+
+  await expect(app.getText('Nothing to review')).toBeVisible();
+  expect(await festival.listRows('orderLines')).toMatchObject([{ qty: 2, paidQty: 2, cancelledQty: 0 }]);
+});
