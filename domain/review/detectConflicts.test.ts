@@ -62,7 +62,9 @@ it('finds a line that two devices changed', () => {
 it('finds a deposit return that was reversed twice', () => {
   const scenario = new OrderScenario([STEIN]);
   const original = scenario.returnDeposit(returnSteins(1));
-  const reversals = range(2).map(() => scenario.reverse(original, 0, { reversesDepositReturns: true, relatedReceipts: [] }));
+  const reversals = range(2).map(() =>
+    scenario.reverse(original, 0, { reversesDepositReturns: true, relatedReceipts: [] }),
+  );
 
   expect(detectExcessRefund(original, reversals)).toMatchObject([{ kind: 'excessRefund', amountCents: -200 }]);
 });

@@ -14,3 +14,16 @@ test('refunding a double payment resolves it and keeps the goods sold', async ({
   await expect(app.getText('Nothing to review')).toBeVisible();
   expect(await festival.listRows('orderLines')).toMatchObject([{ qty: 2, paidQty: 2, cancelledQty: 0 }]);
 });
+
+test('a refund that is still queued is not offered again', async ({ openAppAs, festival }) => {
+  await bookDoublePayment(festival, 7);
+  const app = await openAppAs('cashier');
+  await app.page.goto('/review');
+  await app.press('Refund €8.00');
+  await app.setOffline(true);
+  await app.press('Reverse and pay out €8.00');
+  await expect(app.getText('Pay out')).toBeVisible();
+  await app.press('Back');
+
+  await expect(app.getText('Nothing to review')).toBeVisible();
+});
