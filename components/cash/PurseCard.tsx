@@ -7,12 +7,15 @@ import { Gradient } from '@/components/ui/Gradient';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { BRAND, RADIUS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
 import { useFormatMoment } from '@/hooks/cash/useFormatMoment';
 import { useFormatMoney } from '@/hooks/useLanguage';
 
 /** The width that one character of the `display` text variant takes at most. */
 const DISPLAY_CHARACTER_WIDTH = 27;
 const CARD_PADDING = 20;
+/** Below this width the four parts form two rows. */
+const MIN_SINGLE_ROW_WIDTH = 310;
 
 /** What the purse should hold, and why. */
 export function PurseCard({ summary: { shift, totals } }: { summary: ShiftSummary }): ReactElement {
@@ -20,6 +23,7 @@ export function PurseCard({ summary: { shift, totals } }: { summary: ShiftSummar
   const formatMoney = useFormatMoney();
   const formatMoment = useFormatMoment();
   const contentWidth = useWindowDimensions().width - 2 * (SPACING.gutter + CARD_PADDING);
+  const isNarrow = contentWidth < MIN_SINGLE_ROW_WIDTH * useTheme().fontScale;
   const expected = formatMoney(calculateExpectedCash(shift.floatCents, totals));
   const parts = [
     { label: t('cash.float'), cents: shift.floatCents },
@@ -48,7 +52,7 @@ export function PurseCard({ summary: { shift, totals } }: { summary: ShiftSummar
       </Text>
       <Row wraps justify="space-between" style={styles.parts}>
         {parts.map(({ label, cents }) => (
-          <Column key={label} accessible gap="none">
+          <Column key={label} accessible gap="none" style={isNarrow && styles.halfWidth}>
             <Text variant="strong" color="onPrimary" maxScale={1.5}>
               {formatMoney(cents)}
             </Text>
@@ -64,6 +68,7 @@ export function PurseCard({ summary: { shift, totals } }: { summary: ShiftSummar
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, padding: CARD_PADDING, borderRadius: RADIUS.sheet },
+  halfWidth: { minWidth: '47%' },
   since: {
     maxWidth: '100%',
     paddingHorizontal: 10,

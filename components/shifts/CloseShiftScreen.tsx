@@ -7,17 +7,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TotalRow } from '@/components/receipts/ReceiptRows';
+import { DiscardGuard } from '@/components/shell/DiscardGuard';
 import { FestivalScreen } from '@/components/shell/FestivalScreen';
-import { FormBody } from '@/components/shell/FormBody';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Row } from '@/components/ui/Layout';
 import { LeaderRow } from '@/components/ui/LeaderRow';
 import { Notice } from '@/components/ui/Notice';
+import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
 import { AmountField } from '@/components/ui/form/AmountField';
 import { TextField } from '@/components/ui/form/TextField';
+import { BAR_MAX_SCALE } from '@/constants/theme';
 import { useFestivalContext } from '@/contexts/FestivalContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useClosingForm, type ClosingForm } from '@/hooks/cash/useClosingForm';
@@ -82,15 +86,18 @@ function CountForm({ summary, onClosed }: ShiftProps & { onClosed: () => void })
   const { form, countedCents } = useClosingForm(summary, onClosed);
   const mode = form.watch('mode');
 
+  const submitLabel =
+    countedCents === null ? t('cash.closeShift') : t('cash.closeWith', { amount: formatMoney(countedCents) });
+  const footer = (
+    <>
+      {countedCents !== null && <DifferenceNotice summary={summary} countedCents={countedCents} />}
+      <ErrorNotice error={form.submitError} />
+      <Button label={submitLabel} maxScale={BAR_MAX_SCALE} isLoading={form.isSubmitting} onPress={form.submit} />
+    </>
+  );
+
   return (
-    <FormBody
-      form={form}
-      submitButton={{
-        icon: 'lock-closed',
-        label:
-          countedCents === null ? t('cash.closeShift') : t('cash.closeWith', { amount: formatMoney(countedCents) }),
-      }}
-    >
+    <ScrollBody footer={footer}>
       {!isOwn && <Notice tone="blue" message={t('cash.remoteClosingHint')} />}
       <OpenTablesNotice userId={isOwn ? userId : shift.userId} />
       <Card>
@@ -113,9 +120,9 @@ function CountForm({ summary, onClosed }: ShiftProps & { onClosed: () => void })
         ) : (
           <DenominationFields form={form} />
         )}
-        {countedCents !== null && <DifferenceNotice summary={summary} countedCents={countedCents} />}
       </Card>
-    </FormBody>
+      <DiscardGuard control={form.control} />
+    </ScrollBody>
   );
 }
 

@@ -16,8 +16,9 @@ export function useReceipt(receiptId: string): CombinedQuery<ReceiptDetails> {
   );
   const cachedReceipts = orders.flatMap((order) => order.receipts);
   // A reversal of only the deposit returns names no order, so the cached orders would not contain it.
-const isFullyCached = cachedReceipts.some(
-    (cached) => cached.id === receiptId && cached.depositReturns.length === 0 && getOrderIds(cached).length === orders.length,
+  const isFullyCached = cachedReceipts.some(
+    (cached) =>
+      cached.id === receiptId && cached.depositReturns.length === 0 && getOrderIds(cached).length === orders.length,
   );
   const logged = useOwnLogQuery(
     ['receipt', receiptId],

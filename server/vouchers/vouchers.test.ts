@@ -21,9 +21,9 @@ it('counts a use that is still queued', async ({ festival }) => {
 it('tells other devices which code of a batch is used', async ({ festival }) => {
   const { codes } = await addPromotion(festival, { codeSource: { batchSize: 500 } });
   const admin = await festival.startDevice('admin');
-await redeemCode(admin, codes[321]);
-await admin.deliverTable(1);
-await admin.sync();
+  await redeemCode(admin, codes[321]);
+  await admin.deliverTable(1);
+  await admin.sync();
   const { view } = await festival.startDevice('cashier');
 
   expect(() => getRedeemableVoucher(codes[321], view)).toThrow(USED_UP);

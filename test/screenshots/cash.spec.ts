@@ -89,7 +89,7 @@ test('review and closing', async ({ openAppAs, festival }) => {
   await captureState(app, 'review-refund');
 
   await app.page.goto('/admin/close');
-  await expect(app.getText('1 item to review')).toBeVisible();
+  await expect(app.getText('2 items to review')).toBeVisible();
   await captureState(app, 'festival-close');
   await app.press(/^Table 9/);
   await captureState(app, 'festival-close-table');
