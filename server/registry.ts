@@ -7,7 +7,9 @@ import type { Job } from './jobs/defineJob';
 import { registerMenuRoutes } from './menu/menuRoutes';
 import { registerHealthRoute } from './nodes/healthRoute';
 import { registerServingRoutes } from './serving/servingRoutes';
+import { registerCashRoutes } from './shifts/cashRoutes';
 import { registerSyncRoutes } from './sync/syncRoutes';
+import { registerVoucherRoutes } from './vouchers/voucherRoutes';
 
 export const ROUTE_REGISTRARS: ((app: HttpApp, context: ServerContext) => void)[] = [
   registerHealthRoute,
@@ -16,6 +18,8 @@ export const ROUTE_REGISTRARS: ((app: HttpApp, context: ServerContext) => void)[
   registerMenuRoutes,
   registerServingRoutes,
   registerSyncRoutes,
+  registerCashRoutes,
+  registerVoucherRoutes,
 ];
 
 export const JOBS: Job[] = [sendResetCodeJob];

@@ -13,6 +13,8 @@ export type ConnectionStatus = 'connecting' | 'online' | 'slow' | 'offline' | 'f
 export interface RefusedOperation {
   operation: Operation;
   refusal: Refusal;
+  /** The user has dismissed it. It stays stored, so that the shift totals keep excluding it. */
+  isHidden?: boolean;
 }
 
 /** What a device knows of its festival. A part that did not change keeps its object identity. */

@@ -14,6 +14,7 @@ const TAB_BAR_HEIGHT = 56;
 const TABS = [
   { name: 'index', labelKey: 'tables.title', icon: 'restaurant', permission: 'takeOrders' },
   { name: 'counter', labelKey: 'counter.title', icon: 'receipt', permission: 'serveOrders' },
+  { name: 'cash', labelKey: 'cash.title', icon: 'wallet', permission: 'takeCash' },
   { name: 'admin', labelKey: 'admin.title', icon: 'options', permission: 'administer' },
 ] as const satisfies { name: string; labelKey: string; icon: IconName; permission: Permission }[];
 

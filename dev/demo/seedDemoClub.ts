@@ -5,6 +5,7 @@ import { addDays, format, getYear } from 'date-fns';
 import { mapValues } from 'es-toolkit';
 import demoAccounts from '../demo-accounts.json';
 import { DEMO_MENU } from './demoMenu';
+import { seedCash } from './seedCash';
 import { seedClub, seedFestival, type AccountSeed, type FestivalSeed } from './seedClub';
 import { seedOpenTables } from './seedOpenTables';
 
@@ -33,5 +34,6 @@ export async function seedDemoClub(context: ServerContext): Promise<void> {
   const club = await seedClub(context, 'Musikverein Lindach', accounts);
   const activeFestival = await seedFestival(context, club, createFestivalSeed('Dorffest', today, 3), DEMO_MENU);
   await seedOpenTables(context, activeFestival);
+  await seedCash(context, activeFestival);
   await seedFestival(context, club, createFestivalSeed('Weinfest', addDays(today, 77), 2), []);
 }

@@ -1,5 +1,6 @@
 export type RuleErrorCode =
   | 'amountTooLarge'
+  | 'alreadyCorrected'
   | 'alreadyReversed'
   | 'festivalClosed'
   | 'forbidden'
@@ -11,8 +12,13 @@ export type RuleErrorCode =
   | 'noteTooLong'
   | 'payloadTooLarge'
   | 'quantityTooLarge'
+  | 'shiftAlreadyOpen'
+  | 'shiftNotOpen'
   | 'tooManyLines'
-  | 'tooManyReceiptLines';
+  | 'tooManyReceiptLines'
+  | 'voucherInactive'
+  | 'voucherUnknown'
+  | 'voucherUsedUp';
 
 /** An action that a business rule forbids. The app translates `code`; `message` is for logs. */
 export class RuleError extends Error {

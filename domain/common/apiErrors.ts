@@ -10,9 +10,11 @@ export const API_ERROR_STATUS = {
   notFound: 404,
   emailTaken: 409,
   editConflict: 409,
+  voucherCodeTaken: 409,
   unknownCursor: 410,
   payloadTooLarge: 413,
   tooManyArticles: 422,
+  tooManyVouchers: 422,
   rateLimited: 429,
   internal: 500,
 } as const;

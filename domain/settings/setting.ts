@@ -9,6 +9,7 @@ import {
 import { festivalSchema } from '../festivals/festival';
 import { articleSchema, categorySchema, clusterSchema, soldOutFlagSchema } from '../menu/menuSettings';
 import { servingFilterSchema } from '../serving/servingFilter';
+import { promotionSchema } from '../vouchers/promotion';
 
 export const settingSchema = z.discriminatedUnion('type', [
   clubSchema,
@@ -22,6 +23,7 @@ export const settingSchema = z.discriminatedUnion('type', [
   articleSchema,
   soldOutFlagSchema,
   servingFilterSchema,
+  promotionSchema,
 ]);
 
 export type Setting = z.infer<typeof settingSchema>;

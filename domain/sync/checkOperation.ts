@@ -72,7 +72,9 @@ function checkFestivalStatus(operation: Operation, festival: Festival): Violatio
  * because the cash has already moved.
  */
 export function checkOperation(operation: Operation, context: OperationContext): CheckResult {
-  const requirements = operation.records.map((record) => getRecordRequirements(record, operation.authorId));
+  const requirements = operation.records.map((record) =>
+    getRecordRequirements(record, operation.authorId, operation.records),
+  );
   const permissions = uniq(requirements.map((requirement) => requirement.permission));
   const modules = uniq(requirements.flatMap((requirement) => requirement.modules));
   const violations = [

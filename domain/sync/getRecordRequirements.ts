@@ -29,11 +29,17 @@ function getReceiptRequirements(receipt: Receipt, authorId: string): RecordRequi
     return { permission: getReversalPermission(receipt.reversal, { authorId, shiftId: receipt.shiftId }), modules: [] };
   }
   const voucherModules: ModuleName[] = receipt.promotionId ? ['vouchers'] : [];
-  return { permission: 'takeCash', modules: [...voucherModules, ...getDepositModules(receipt.depositReturns)] };
+  // A receipt without lines is a deposit return outside a bill.
+  const permission = receipt.lines.length > 0 ? 'takeCash' : 'manageCash';
+  return { permission, modules: [...voucherModules, ...getDepositModules(receipt.depositReturns)] };
 }
 
-/** Returns what the user `authorId` needs in order to write `record` on a device. */
-export function getRecordRequirements(record: ImmutableRecord, authorId: string): RecordRequirements {
+/** Returns what the user `authorId` needs in order to write `record` on a device, as one of `operationRecords`. */
+export function getRecordRequirements(
+  record: ImmutableRecord,
+  authorId: string,
+  operationRecords: ImmutableRecord[],
+): RecordRequirements {
   switch (record.type) {
     case 'order':
       return { permission: record.source === 'staff' ? 'takeOrders' : null, modules: getDepositModules(record.lines) };
@@ -42,12 +48,20 @@ export function getRecordRequirements(record: ImmutableRecord, authorId: string)
       return { permission: 'takeOrders', modules: [] };
     case 'cancellation':
       return { permission: record.kind === 'writeOff' ? 'manageCash' : 'takeOrders', modules: [] };
-    case 'delivery':
+    case 'delivery': {
+      const isCounterSale = operationRecords.some(({ type, id }) => type === 'order' && id === record.orderId);
+      return { permission: isCounterSale ? 'takeOrders' : 'serveOrders', modules: [] };
+    }
     case 'deliveryUndo':
       return { permission: 'serveOrders', modules: [] };
     case 'receipt':
       return getReceiptRequirements(record, authorId);
     case 'shiftOpening':
       return { permission: 'takeCash', modules: [] };
+    case 'shiftClosing':
+      return { permission: record.isRemote ? 'manageCash' : 'takeCash', modules: [] };
+    case 'cashBookEntry':
+    case 'review':
+      return { permission: 'manageCash', modules: [] };
   }
 }

@@ -10,7 +10,8 @@ import {
   tableMoveSchema,
 } from '../orders/orderRecords';
 import { receiptSchema } from '../receipts/receipt';
-import { shiftOpeningSchema } from '../shifts/shiftRecords';
+import { reviewSchema } from '../review/reviewItem';
+import { cashBookEntrySchema, shiftClosingSchema, shiftOpeningSchema } from '../shifts/shiftRecords';
 
 export const recordSchema = z.discriminatedUnion('type', [
   orderSchema,
@@ -21,6 +22,9 @@ export const recordSchema = z.discriminatedUnion('type', [
   tableMoveSchema,
   receiptSchema,
   shiftOpeningSchema,
+  shiftClosingSchema,
+  cashBookEntrySchema,
+  reviewSchema,
 ]);
 
 export type ImmutableRecord = z.infer<typeof recordSchema>;

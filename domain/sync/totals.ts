@@ -1,4 +1,15 @@
-/** Sums over the whole festival, which a device cannot derive from its open orders. */
-export type FestivalTotals = Record<string, never>;
+import type { PromotionUsage } from '../vouchers/voucherUses';
 
-export const EMPTY_TOTALS: FestivalTotals = {};
+/** Sums over the whole festival, which a device cannot derive from its open orders. */
+export interface FestivalTotals {
+  depositOutstandingCents: number;
+  usageByPromotionId: Record<string, PromotionUsage>;
+  /** The shifts that were closed on another device than their own. */
+  remotelyClosedShiftIds: string[];
+}
+
+export const EMPTY_TOTALS: FestivalTotals = {
+  depositOutstandingCents: 0,
+  usageByPromotionId: {},
+  remotelyClosedShiftIds: [],
+};

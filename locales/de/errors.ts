@@ -1,6 +1,7 @@
 import type * as en from '../en';
 
 export const errors: typeof en.errors = {
+  alreadyCorrected: 'Diese Buchung ist schon korrigiert.',
   alreadyReversed: 'Diese Artikel sind schon storniert.',
   amountTooLarge: 'Der Betrag muss unter einer Million Euro bleiben.',
   editConflict: 'Jemand anderes hat das gerade geändert. Geh zurück und öffne es neu, um den Stand zu sehen.',
@@ -22,11 +23,18 @@ export const errors: typeof en.errors = {
   payloadTooLarge: 'Das ist zu viel auf einmal. Teile es auf.',
   quantityTooLarge: 'In eine Bestellung passen höchstens {{quantity}} Stück je Artikel.',
   rateLimited: 'Zu viele Versuche. Versuch es später noch einmal.',
+  shiftAlreadyOpen: 'Auf diesem Handy läuft schon eine Schicht.',
+  shiftNotOpen: 'Diese Schicht ist schon beendet.',
   storageFull: 'Nicht gespeichert: Der Speicher dieses Handys ist voll. Schaffe Platz und versuch es noch einmal.',
   tooManyArticles: 'Ein Fest hat höchstens {{articlesPerFestival}} Artikel.',
   tooManyLines: 'Eine Bestellung hat höchstens {{linesPerOrder}} Positionen. Sende sie in Teilen.',
   tooManyReceiptLines: 'Ein Beleg hat höchstens {{linesPerReceipt}} Positionen. Kassiere den Tisch in Teilen.',
+  tooManyVouchers: 'Ein Fest hat höchstens {{promotionsPerFestival}} Aktionen und {{vouchersPerFestival}} Codes.',
   unauthorized: 'Bitte melde dich neu an.',
   unexpected: 'Etwas ist schiefgelaufen. Bitte versuch es noch einmal.',
+  voucherCodeTaken: 'Diesen Code gibt es schon.',
+  voucherInactive: 'Dieser Gutschein ist gesperrt.',
+  voucherUnknown: 'Diesen Code gibt es nicht. Prüfe ihn auf Tippfehler.',
+  voucherUsedUp: 'Dieser Gutschein ist schon aufgebraucht.',
   wrongPassword: 'Das Passwort ist falsch.',
 };

@@ -1,21 +1,27 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
 import type { ChangeTables } from '../changes/tables';
+import type { HistoryTables } from '../history/tables';
 import type { NodeTables } from '../nodes/tables';
 import type { OrderTables } from '../orders/tables';
 import type { ReceiptTables } from '../receipts/tables';
+import type { ReviewTables } from '../review/tables';
 import type { SettingTables } from '../settings/tables';
 import type { ShiftTables } from '../shifts/tables';
 import type { SyncTables } from '../sync/tables';
+import type { VoucherTables } from '../vouchers/tables';
 
 export type Tables = AccountTables &
   ChangeTables &
+  HistoryTables &
   NodeTables &
   OrderTables &
   ReceiptTables &
+  ReviewTables &
   SettingTables &
   ShiftTables &
-  SyncTables;
+  SyncTables &
+  VoucherTables;
 
 /** The connection pool or a transaction. */
 export type Database = Kysely<Tables>;

@@ -1,7 +1,13 @@
 import type { FestivalTotals } from '@wimpel/domain/sync/totals';
 import type { Member } from '../accounts/authentication';
+import { listRemotelyClosedShiftIds, loadDepositOutstanding } from '../shifts/shiftQueries';
+import { loadPromotionUsage } from '../vouchers/voucherQueries';
 
 /** Runs in every pull that has changes, so no query here may grow with the festival's sales. */
-export async function loadTotals(_member: Member): Promise<FestivalTotals> {
-  return {};
+export async function loadTotals(member: Member): Promise<FestivalTotals> {
+  return {
+    depositOutstandingCents: await loadDepositOutstanding(member),
+    usageByPromotionId: await loadPromotionUsage(member),
+    remotelyClosedShiftIds: await listRemotelyClosedShiftIds(member),
+  };
 }

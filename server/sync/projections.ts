@@ -1,7 +1,10 @@
 import { activateFestival } from '../festivals/activateFestival';
+import { projectHistory } from '../history/projectHistory';
 import { projectOrders } from '../orders/projectOrders';
 import { projectReceipts } from '../receipts/projectReceipts';
+import { projectReview } from '../review/projectReview';
 import { projectShifts } from '../shifts/projectShifts';
+import { projectVoucherUses } from '../vouchers/projectVoucherUses';
 import type { Booking } from './Booking';
 
 /** Keep the typed tables up to date. They run in this sequence, for pushed and replicated records alike. */
@@ -9,5 +12,8 @@ export const PROJECTIONS: ((booking: Booking) => Promise<void>)[] = [
   projectOrders,
   projectReceipts,
   projectShifts,
+  projectVoucherUses,
+  projectHistory,
+  projectReview,
   activateFestival,
 ];

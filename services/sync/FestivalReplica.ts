@@ -97,8 +97,7 @@ export class FestivalReplica extends ChangeNotifier {
   }
 
   async dismissRefusal(operationId: string): Promise<void> {
-    for (const register of this.registers.listFestivalRegisters(this.identity))
-      await register.dismissRefusal(operationId);
+    for (const register of this.registers.listFestivalRegisters(this.identity)) await register.hideRefusal(operationId);
     this.updateView();
   }
 

@@ -80,6 +80,11 @@ export class Register {
     return this.saveStatus({ acknowledgedSequence: 0, acknowledgedAt: null, isRetired: true });
   }
 
+  async hideRefusal(operationId: string): Promise<void> {
+    const refused = this.refusals.find(({ operation }) => operation.id === operationId);
+    if (refused) await this.saveRefusal({ ...refused, isHidden: true });
+  }
+
   async dismissRefusal(operationId: string): Promise<void> {
     if (!this.refusals.some(({ operation }) => operation.id === operationId)) return;
     await this.storage.removeItem(`${this.keyPrefix}refusal/${operationId}`);
@@ -99,7 +104,7 @@ export class Register {
 
   private async saveRefusal(refused: RefusedOperation): Promise<void> {
     await writeJson(this.storage, `${this.keyPrefix}refusal/${refused.operation.id}`, refused);
-    this.refusals = [...this.refusals, refused];
+    this.refusals = [...this.refusals.filter(({ operation }) => operation.id !== refused.operation.id), refused];
   }
 
   private async setAcknowledgedSequence(acknowledgedSequence: number): Promise<void> {

@@ -1,6 +1,7 @@
 import type { RoleGrant } from '@wimpel/domain/accounts/accountSettings';
 import { getActiveRoles } from '@wimpel/domain/accounts/permissions';
 import { buildMenu } from '@wimpel/domain/menu/buildMenu';
+import { reconcileRegister } from '@wimpel/domain/registers/registerState';
 import type { SettingsIndex } from '@wimpel/domain/settings/settingsIndex';
 import { EMPTY_TOTALS } from '@wimpel/domain/sync/totals';
 import type { ConnectionStatus, FestivalView } from '@/types/festivalView';
@@ -37,6 +38,8 @@ export function buildFestivalView(
   const settings = cache.settings.index;
   const activeRegister = registers.getActiveRegister(identity);
   const festivalRegisters = registers.listFestivalRegisters(identity);
+  const totals = cache.checkpoint?.totals ?? previous?.totals ?? EMPTY_TOTALS;
+  const refusedRecords = activeRegister.refusals.flatMap(({ operation }) => operation.records);
   const isMenuUnchanged = previous && MENU_SETTING_TYPES.every((type) => previous.settings[type] === settings[type]);
 
   return {
@@ -46,15 +49,15 @@ export function buildFestivalView(
       : buildMenu(settings, settings.festival[identity.festivalId]?.modules.deposit ?? false),
     roles: reuseIfEqual(getActiveRoles(listOwnGrants(settings, identity.userId), identity.festivalId), previous?.roles),
     orders: reuseIfEqual(cache.orders.listStates(), previous?.orders),
-    totals: cache.checkpoint?.totals ?? previous?.totals ?? EMPTY_TOTALS,
+    totals,
     registerId: activeRegister.identity.registerId,
-    register: activeRegister.log.registerState,
+    register: reconcileRegister(activeRegister.log.registerState, refusedRecords, totals.remotelyClosedShiftIds),
     queue: reuseIfEqual(
       festivalRegisters.flatMap((register) => register.listQueue()),
       previous?.queue,
     ),
     refusals: reuseIfEqual(
-      festivalRegisters.flatMap((register) => register.refusals),
+      festivalRegisters.flatMap((register) => register.refusals).filter(({ isHidden }) => !isHidden),
       previous?.refusals,
     ),
     connection,
