@@ -10,11 +10,13 @@ import { registerHealthRoute } from './nodes/healthRoute';
 import { registerDeletionPageRoutes } from './profile/deletionPageRoutes';
 import { registerProfileRoutes } from './profile/profileRoutes';
 import { registerServingRoutes } from './serving/servingRoutes';
+import { registerCashRoutes } from './shifts/cashRoutes';
 import { registerSyncRoutes } from './sync/syncRoutes';
 import { registerInvitationRoutes } from './team/invitationRoutes';
 import { registerJoinRoutes } from './team/joinRoutes';
 import { registerMemberRoutes } from './team/memberRoutes';
 import { sendInvitationJob } from './team/sendInvitationJob';
+import { registerVoucherRoutes } from './vouchers/voucherRoutes';
 
 export const ROUTE_REGISTRARS: ((app: HttpApp, context: ServerContext) => void)[] = [
   registerHealthRoute,
@@ -29,6 +31,8 @@ export const ROUTE_REGISTRARS: ((app: HttpApp, context: ServerContext) => void)[
   registerMenuRoutes,
   registerServingRoutes,
   registerSyncRoutes,
+  registerCashRoutes,
+  registerVoucherRoutes,
 ];
 
 export const JOBS: Job[] = [sendResetCodeJob, sendInvitationJob];

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DetailsAdminRow, ModulesAdminRow, StatusAdminRow } from '@/components/festivals/FestivalAdminRows';
 import { ArchiveAdminRow, ArticlesAdminRow, CategoriesAdminRow } from '@/components/menu/MenuAdminRows';
 import { TeamAdminRow } from '@/components/team/TeamAdminRow';
+import { VouchersAdminRow } from '@/components/vouchers/VouchersAdminRow';
 import { AdminSection } from './AdminSection';
 import { ClubAdminRow } from './ClubAdminRow';
 
@@ -16,7 +17,7 @@ export function AdminSections(): ReactElement {
       />
       <AdminSection
         title={t('admin.festival')}
-        rows={[{ component: TeamAdminRow }, { component: ModulesAdminRow }, { component: DetailsAdminRow }, { component: StatusAdminRow }]}
+        rows={[{ component: TeamAdminRow }, { component: VouchersAdminRow, module: 'vouchers' }, { component: ModulesAdminRow }, { component: DetailsAdminRow }, { component: StatusAdminRow }]}
       />
       <AdminSection title={t('admin.club')} rows={[{ component: ClubAdminRow }]} />
     </>

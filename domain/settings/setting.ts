@@ -10,6 +10,7 @@ import { festivalSchema } from '../festivals/festival';
 import { articleSchema, categorySchema, clusterSchema, menuOrderSchema, soldOutFlagSchema } from '../menu/menuSettings';
 import { servingFilterSchema } from '../serving/servingFilter';
 import { invitationSchema } from '../team/invitation';
+import { promotionSchema } from '../vouchers/promotion';
 
 export const settingSchema = z.discriminatedUnion('type', [
   clubSchema,
@@ -25,6 +26,7 @@ export const settingSchema = z.discriminatedUnion('type', [
   soldOutFlagSchema,
   menuOrderSchema,
   servingFilterSchema,
+  promotionSchema,
 ]);
 
 export type Setting = z.infer<typeof settingSchema>;

@@ -21,6 +21,7 @@ const AUDIENCE_BY_TYPE: Record<SettingType, Permission | 'owner' | 'none'> = {
   soldOutFlag: 'viewFestival',
   menuOrder: 'viewFestival',
   servingFilter: 'owner',
+  promotion: 'takeCash',
 };
 
 export const DEVICE_SETTING_TYPES: SettingType[] = SETTING_TYPES.filter((type) => AUDIENCE_BY_TYPE[type] !== 'none');

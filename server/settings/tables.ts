@@ -14,6 +14,7 @@ export const TABLE_BY_SETTING_TYPE = {
   soldOutFlag: 'soldOutFlags',
   menuOrder: 'menuOrders',
   servingFilter: 'servingFilters',
+  promotion: 'promotions',
 } as const satisfies Record<SettingType, string>;
 
 /** Each setting type has a table with one column per field. */
