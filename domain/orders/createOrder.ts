@@ -23,7 +23,7 @@ export function getVatRate(article: Article, takeAway: boolean): VatRate {
   return takeAway ? article.takeAwayVatRate : article.vatRate;
 }
 
-/** Returns an order line, without id, at the item's current price. */
+/** Returns an order line, without id, with the item's current price, cost and recipe. */
 export function createDraftLine(item: MenuItem, qty: number, { note, takeAway, ownUse }: LineOptions): DraftLine {
   return {
     articleId: item.id,
@@ -34,7 +34,8 @@ export function createDraftLine(item: MenuItem, qty: number, { note, takeAway, o
     unitPriceCents: item.article.priceCents,
     depositCents: item.depositCents,
     vatRate: getVatRate(item.article, takeAway),
-    unitCostCents: null,
+    unitCostCents: item.unitCostCents,
+    recipeLines: item.recipeLines,
     note,
     takeAway,
     ownUse,

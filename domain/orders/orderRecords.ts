@@ -14,6 +14,7 @@ import {
   timestampSchema,
   vatRateSchema,
 } from '../common/schemas';
+import { recipeLinesSchema } from '../stock/stockSettings';
 
 /** Copies the article's data at the time of sale, so that later edits never change it. */
 export const orderLineSchema = z.object({
@@ -28,6 +29,7 @@ export const orderLineSchema = z.object({
   vatRate: vatRateSchema,
   /** `null` if the article had no recipe. */
   unitCostCents: priceCentsSchema.nullable(),
+  recipeLines: recipeLinesSchema.default([]),
   note: noteSchema,
   takeAway: z.boolean(),
   ownUse: z.boolean(),
