@@ -12,7 +12,9 @@ import { getLongestWordLength } from '@/components/ui/useMinLabelWidth';
 import { BRAND, RADIUS, SPACING } from '@/constants/theme';
 import { createStyles } from '@/contexts/ThemeContext';
 import { useCartCount } from '@/hooks/ordering/useCart';
+import { useLowPortionCount } from '@/hooks/stock/useStock';
 import { useFormatMoney } from '@/hooks/useLanguage';
+import { PortionsBadge } from './PortionsBadge';
 
 /** A longer word fits the narrowest tile only in a smaller size. */
 const MAX_WORD_LENGTH = 10;
@@ -37,6 +39,7 @@ export const ArticleTile = memo(function ArticleTile({
     tableNo,
     tile.items.map((item) => item.id),
   );
+  const portionCount = useLowPortionCount(tile.items);
 
   const [{ article, category }] = tile.items;
   const prices = tile.items.filter((item) => !item.isSoldOut).map((item) => item.article.priceCents);
@@ -53,8 +56,10 @@ export const ArticleTile = memo(function ArticleTile({
       aria-label={compact([
         tile.label,
         formatPrice(),
+        portionCount !== null && t('ordering.portionsLeft', { total: portionCount }),
         cartCount > 0 && t('ordering.inCart', { total: cartCount }),
       ]).join(', ')}
+      accessibilityHint={t('ordering.holdForAllergens')}
       isSelected={cartCount > 0}
       onPress={() => onPress(tile)}
       onLongPress={() => onLongPress(tile)}
@@ -70,6 +75,11 @@ export const ArticleTile = memo(function ArticleTile({
           </View>
         ) : (
           tile.isCluster && <Icon name="layers-outline" size={20} color="muted" />
+        )}
+        {portionCount !== null && (
+          <View style={styles.portions}>
+            <PortionsBadge portionCount={portionCount} />
+          </View>
         )}
       </Row>
       <View>
@@ -91,6 +101,8 @@ export const ArticleTile = memo(function ArticleTile({
 const useStyles = createStyles((colors) => ({
   tile: { minHeight: 108, justifyContent: 'space-between', gap: SPACING.sm },
   soldOut: { borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: colors.page, boxShadow: [] },
+  // Overlaps the icon, so that a tile keeps its height when its stock runs low.
+  portions: { position: 'absolute', left: -SPACING.xs, bottom: -SPACING.sm },
   badge: {
     minWidth: 28,
     minHeight: 28,

@@ -38,9 +38,13 @@ export function LastUnitRow({ tableNo, onEdit }: LastUnitRowProps): ReactElement
           <Text variant="caption" color="muted" maxScale={BAR_MAX_SCALE}>
             {t(item ? 'ordering.last' : 'ordering.tapToAdd')}
           </Text>
-          {item && (
+          {item ? (
             <Text variant="caption" weight="bold" numberOfLines={1} maxScale={BAR_MAX_SCALE}>
               {item.label}
+            </Text>
+          ) : (
+            <Text variant="caption" color="muted" maxScale={BAR_MAX_SCALE}>
+              {t('ordering.holdForAllergens')}
             </Text>
           )}
         </View>

@@ -6,12 +6,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { DividedList } from '@/components/ui/Card';
+import { DeclarationText } from '@/components/ui/DeclarationText';
 import { FoodIcon } from '@/components/ui/FoodIcon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Stepper } from '@/components/ui/Stepper';
 import { useCartCount, useUpdateCart } from '@/hooks/ordering/useCart';
-import { useFormatMoney } from '@/hooks/useLanguage';
+import { useLowPortionCount } from '@/hooks/stock/useStock';
+import { useFormatMoney, useLanguage } from '@/hooks/useLanguage';
+import { PortionsBadge } from './PortionsBadge';
 
 interface VariantSheetProps {
   tableNo: number;
@@ -24,6 +27,8 @@ function VariantRow({ tableNo, item }: { tableNo: number; item: MenuItem }): Rea
   const formatMoney = useFormatMoney();
   const cartCount = useCartCount(tableNo, [item.id]);
   const updateCart = useUpdateCart(tableNo);
+  const language = useLanguage();
+  const portionCount = useLowPortionCount([item]);
   const details = compact([
     item.isSoldOut ? t('ordering.soldOut') : formatMoney(item.article.priceCents),
     item.depositCents > 0 && t('ordering.plusDeposit', { amount: formatMoney(item.depositCents) }),
@@ -39,6 +44,12 @@ function VariantRow({ tableNo, item }: { tableNo: number; item: MenuItem }): Rea
       title={item.label}
       titleColor={item.isSoldOut ? 'muted' : 'text'}
       subtitle={details.join(' · ')}
+      footnote={
+        <>
+          <DeclarationText declaration={item.declaration} language={language} />
+          {portionCount !== null && <PortionsBadge portionCount={portionCount} />}
+        </>
+      }
       trailing={
         <Stepper
           name={item.label}

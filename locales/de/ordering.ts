@@ -16,6 +16,8 @@ export const ordering: typeof en.ordering = {
   cart: 'Korb',
   emptyCart: 'Der Korb ist leer',
   tapToAdd: 'Tippe einen Artikel an',
+  holdForAllergens: 'Lange drücken zeigt Allergene',
+  portionsLeft: 'noch {{total}}',
   last: 'Zuletzt',
   undo: 'Letzten Artikel zurücknehmen',
   note: 'Notiz',

@@ -14,6 +14,8 @@ export const ordering = {
   cart: 'Cart',
   emptyCart: 'The cart is empty',
   tapToAdd: 'Tap an article to add it',
+  holdForAllergens: 'Hold it to see its allergens',
+  portionsLeft: '{{total}} left',
   last: 'Last',
   undo: 'Undo last tap',
   note: 'Note',

@@ -1,0 +1,1 @@
+export { StockModuleLayout as default } from '@/components/stock/StockModuleLayout';

@@ -1,0 +1,1 @@
+export { OwnConsumptionScreen as default } from '@/components/stock/OwnConsumptionScreen';

@@ -1,0 +1,1 @@
+export { MarginListScreen as default } from '@/components/recipes/MarginListScreen';

@@ -1,0 +1,1 @@
+export { AllergenListScreen as default } from '@/components/allergens/AllergenListScreen';

@@ -1,0 +1,20 @@
+import type { Language } from '@wimpel/domain/accounts/authSchemas';
+import type { DeclaredSubstances } from '@wimpel/domain/allergens/declaration';
+import { describeDeclaration } from '@wimpel/domain/allergens/describeDeclaration';
+import type { ReactElement } from 'react';
+import { Text } from './Text';
+
+interface DeclarationTextProps {
+  /** `null` if not recorded. */
+  declaration: DeclaredSubstances | null;
+  language: Language;
+}
+
+/** An article's allergens and additives in words. */
+export function DeclarationText({ declaration, language }: DeclarationTextProps): ReactElement {
+  return (
+    <Text variant="caption" weight={declaration ? 'regular' : 'semibold'} color={declaration ? 'muted' : 'amber'}>
+      {describeDeclaration(declaration, language).join('\n')}
+    </Text>
+  );
+}

@@ -1,0 +1,31 @@
+import type * as en from '../en';
+
+export const expenses: typeof en.expenses = {
+  title: 'Festkosten',
+  entryCount_one: '{{count}} Posten',
+  entryCount_other: '{{count}} Posten',
+  total: 'Gesamt',
+  entries: 'Posten',
+  largestGroup: 'Größte Kostengruppe',
+  emptyTitle: 'Noch keine Kosten',
+  emptyMessage: 'Trag ein, was Zelt, Musik und Genehmigungen kosten. Später kannst du die Jahre vergleichen.',
+  add: 'Kosten eintragen',
+  edit: 'Posten bearbeiten',
+  deleteMessage: 'Der Posten zählt dann nicht mehr zu den Kosten dieses Fests.',
+  label: 'Wofür',
+  labelPlaceholder: 'Zeltmiete',
+  amount: 'Betrag',
+  date: 'Datum',
+  costGroup: 'Kostengruppe',
+  costGroupHint: 'Nach Kostengruppen vergleichst du die Jahre.',
+  costGroups: {
+    goods: 'Wareneinkauf',
+    equipment: 'Zelt und Technik',
+    entertainment: 'Musik und Programm',
+    fees: 'Gebühren, Versicherung',
+    utilities: 'Strom, Wasser, Müll',
+    staff: 'Helfer und Sicherheit',
+    advertising: 'Werbung',
+    other: 'Sonstiges',
+  },
+};
