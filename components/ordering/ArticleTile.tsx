@@ -66,7 +66,13 @@ export const ArticleTile = memo(function ArticleTile({
       style={[styles.tile, isSoldOut && styles.soldOut]}
     >
       <Row align="flex-start" justify="space-between" gap="none">
-        <FoodIcon icon={article.icon} tone={isSoldOut ? 'gray' : category.color} />
+        {portionCount === null ? (
+          <FoodIcon icon={article.icon} tone={isSoldOut ? 'gray' : category.color} />
+        ) : (
+          <View style={styles.portions}>
+            <PortionsBadge portionCount={portionCount} />
+          </View>
+        )}
         {cartCount > 0 ? (
           <View style={styles.badge}>
             <Text variant="strong" weight="bold" color="onPrimary" maxScale={1.4}>
@@ -75,11 +81,6 @@ export const ArticleTile = memo(function ArticleTile({
           </View>
         ) : (
           tile.isCluster && <Icon name="layers-outline" size={20} color="muted" />
-        )}
-        {portionCount !== null && (
-          <View style={styles.portions}>
-            <PortionsBadge portionCount={portionCount} />
-          </View>
         )}
       </Row>
       <View>
@@ -101,8 +102,8 @@ export const ArticleTile = memo(function ArticleTile({
 const useStyles = createStyles((colors) => ({
   tile: { minHeight: 108, justifyContent: 'space-between', gap: SPACING.sm },
   soldOut: { borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: colors.page, boxShadow: [] },
-  // Overlaps the icon, so that a tile keeps its height when its stock runs low.
-  portions: { position: 'absolute', left: -SPACING.xs, bottom: -SPACING.sm },
+  // As tall as the icon that it replaces, so that the grid does not move when stock runs low.
+  portions: { flexShrink: 1, minHeight: 40, paddingTop: 2 },
   badge: {
     minWidth: 28,
     minHeight: 28,

@@ -1,4 +1,5 @@
 import { getCostCentsPerUnit } from '@wimpel/domain/stock/costs';
+import { getUnitSymbol } from '@wimpel/domain/stock/quantity';
 import type { StockLevels } from '@wimpel/domain/stock/stockLevels';
 import type { Ingredient } from '@wimpel/domain/stock/stockSettings';
 import {
@@ -22,7 +23,7 @@ import { SectionListBody } from '@/components/ui/SectionListBody';
 import { Text } from '@/components/ui/Text';
 import type { Tone } from '@/constants/theme';
 import { useFormatQuantity, useIngredients, useStockLevels } from '@/hooks/stock/useStock';
-import { useFormatMoney } from '@/hooks/useLanguage';
+import { useFormatMoney, useLanguage } from '@/hooks/useLanguage';
 import { IngredientSheet } from './IngredientSheet';
 import { UnitIcon } from './UnitIcon';
 
@@ -43,13 +44,14 @@ function IngredientRow({ ingredient, levels }: { ingredient: Ingredient; levels:
   const { id, name, unit } = ingredient;
   const cost = useFormatMoney()(getCostCentsPerUnit(ingredient));
   const quantity = useFormatQuantity()(levels[id]?.qtyMilli ?? 0, unit);
+  const unitSymbol = getUnitSymbol(unit, useLanguage());
   const status = getStockStatus(ingredient, levels);
   const tone = TONE_BY_STATUS[status];
 
   return (
     <ListRow
       title={name}
-      subtitle={t('stock.amountPerUnit', { amount: cost, unit: t(`stock.units.${unit}`) })}
+      subtitle={`${cost} / ${unitSymbol}`}
       leading={<UnitIcon unit={unit} tone={tone} />}
       trailing={
         status !== 'untracked' && (

@@ -1,7 +1,8 @@
-import { keepPreviousData, useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import type { BookedMovement, MovementCursor } from '@wimpel/domain/stock/stockMovement';
 import { filterRecords } from '@wimpel/domain/sync/records';
 import { uniqBy } from 'es-toolkit';
+import { useEffect } from 'react';
 import { useFestivalContext } from '@/contexts/FestivalContext';
 import { useFestivalView } from '@/hooks/festival/useFestivalView';
 import { fetchMovements } from '@/services/api/stockApi';
@@ -28,21 +29,25 @@ export function useMovements(ingredientId: string): MovementHistory {
     .reverse();
 
   const query = useInfiniteQuery({
-    // The count is part of the key, so that the list is fetched again as soon as a movement was uploaded.
-    queryKey: ['movements', ingredientId, queuedMovements.length],
+    queryKey: ['movements', ingredientId],
     queryFn: ({ pageParam }) => fetchMovements(api, ingredientId, pageParam),
     initialPageParam: FIRST_PAGE,
     getNextPageParam: (page) => page.nextCursor,
-    placeholderData: keepPreviousData,
     refetchInterval: REFETCH_INTERVAL_MS,
   });
   const fetchedMovements = query.data?.pages.flatMap((page) => page.movements) ?? [];
+
+  // A movement that leaves the queue must come back from the server.
+  const { refetch } = query;
+  useEffect(() => {
+    void refetch();
+  }, [queuedMovements.length, refetch]);
 
   return {
     movements: uniqBy([...queuedMovements, ...fetchedMovements], (movement) => movement.id),
     isLoading: query.isPending,
     error: query.error,
-    retry: () => void query.refetch(),
+    retry: () => void refetch(),
     loadMore() {
       if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
     },

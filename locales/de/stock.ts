@@ -32,7 +32,6 @@ export const stock: typeof en.stock = {
     l: 'Kosten pro Liter',
     piece: 'Kosten pro Stück',
   },
-  amountPerUnit: '{{amount}} / {{unit}}',
   packSize: 'Inhalt pro Gebinde',
   packSizeHint: 'So wie ihr es kauft: ein Fass, ein Kasten oder ein Beutel',
   packCost: 'Preis pro Gebinde',

@@ -30,7 +30,6 @@ export const stock = {
     l: 'Cost per litre',
     piece: 'Cost per piece',
   },
-  amountPerUnit: '{{amount}} / {{unit}}',
   packSize: 'Pack size',
   packSizeHint: 'As you buy it: a keg, a crate or a bag',
   packCost: 'Price per pack',

@@ -51,8 +51,9 @@ test.describe('with demo stock', () => {
     await expect(app.getText('History')).toBeVisible();
     await captureState(app, 'ingredient');
     await app.press('Purchase');
-    await app.fill('Price per pack', '57,50');
     await captureState(app, 'stock-purchase');
+    await app.fill('Price per pack', '57,50');
+    await captureState(app, 'stock-purchase-new-price');
     await app.press('Close');
     await app.setOffline(true);
     await app.press('Options for Nackensteak');
