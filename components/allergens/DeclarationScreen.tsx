@@ -18,7 +18,11 @@ import { goBack } from '@/components/shell/goBack';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { Card } from '@/components/ui/Card';
 import { ChoiceField } from '@/components/ui/form/ChoiceField';
-import { declarationStatusSchema, useDeclarationForm } from '@/hooks/allergens/useDeclarationForm';
+import {
+  declarationStatusSchema,
+  useDeclarationForm,
+  type DeclarationStatus,
+} from '@/hooks/allergens/useDeclarationForm';
 import { useMenu } from '@/hooks/festival/useFestivalView';
 import { useLanguage } from '@/hooks/useLanguage';
 import { SubstanceChips } from './SubstanceChips';
@@ -29,7 +33,7 @@ function DeclarationEditor({ item }: { item: MenuItem }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const form = useDeclarationForm(item.id, goBack);
-  const { status, allergens, additives } = form.watch();
+  const { allergens, additives } = form.watch();
   const allergenGroups = [
     { label: CEREALS_LABEL[language], options: CEREALS },
     { label: t('allergens.otherAllergens'), options: OTHER_ALLERGENS },
@@ -47,8 +51,8 @@ function DeclarationEditor({ item }: { item: MenuItem }): ReactElement {
     form.clearErrors('status');
   }
 
-  function selectStatus(newStatus: typeof status): void {
-    if (newStatus !== 'contains') setSubstances({ allergens: [], additives: [] });
+  function selectStatus(status: DeclarationStatus): void {
+    if (status !== 'contains') setSubstances({ allergens: [], additives: [] });
   }
 
   return (

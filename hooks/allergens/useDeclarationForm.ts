@@ -6,6 +6,7 @@ import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import * as allergensApi from '@/services/api/allergensApi';
 
 export const declarationStatusSchema = z.enum(['notRecorded', 'none', 'contains']);
+export type DeclarationStatus = z.infer<typeof declarationStatusSchema>;
 
 /** "None" is a choice of its own, so that saving an untouched form never declares an article free of allergens. */
 const declarationFormSchema = declarationRequestSchema
@@ -15,7 +16,7 @@ const declarationFormSchema = declarationRequestSchema
     params: { reason: 'emptyDeclaration' },
   });
 
-export type DeclarationForm = SchemaForm<z.input<typeof declarationFormSchema>, z.output<typeof declarationFormSchema>>;
+type DeclarationForm = SchemaForm<z.input<typeof declarationFormSchema>, z.output<typeof declarationFormSchema>>;
 
 export function useDeclarationForm(articleId: string, onSaved: () => void): DeclarationForm {
   const stored = useFestivalView((view) => view.settings.declaration[articleId]);
