@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AllergensAdminRow } from '@/components/allergens/AllergensAdminRow';
 import { ArticlesAdminRow, CategoriesAdminRow } from '@/components/menu/MenuAdminRows';
+import { CostsAdminSection } from '@/components/stock/CostsAdminSection';
 import { ListCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 
@@ -12,8 +14,10 @@ export function AdminSections(): ReactElement {
         <ListCard>
           <ArticlesAdminRow />
           <CategoriesAdminRow />
+          <AllergensAdminRow />
         </ListCard>
       </Section>
+      <CostsAdminSection />
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TabScreen } from '@/components/shell/TabScreen';
+import { SoldOutSuggestion } from '@/components/stock/SoldOutSuggestion';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
@@ -66,6 +67,7 @@ export function CounterScreen(): ReactElement {
           {views[segment]}
         </>
       )}
+      <SoldOutSuggestion />
     </TabScreen>
   );
 }

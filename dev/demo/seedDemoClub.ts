@@ -7,6 +7,7 @@ import demoAccounts from '../demo-accounts.json';
 import { DEMO_MENU } from './demoMenu';
 import { seedClub, seedFestival, type AccountSeed, type FestivalSeed } from './seedClub';
 import { seedOpenTables } from './seedOpenTables';
+import { seedStock, seedStockCount } from './seedStock';
 
 const DISPLAY_NAMES: Record<Role, string> = { admin: 'Martina', waiter: 'Lena', counter: 'Jonas', cashier: 'Herbert' };
 
@@ -32,6 +33,8 @@ export async function seedDemoClub(context: ServerContext): Promise<void> {
   const today = new Date(context.clock.now());
   const club = await seedClub(context, 'Musikverein Lindach', accounts);
   const activeFestival = await seedFestival(context, club, createFestivalSeed('Dorffest', today, 3), DEMO_MENU);
-  await seedOpenTables(context, activeFestival);
+  const stockedFestival = await seedStock(context, activeFestival);
+  await seedStockCount(context, stockedFestival);
+  await seedOpenTables(context, stockedFestival);
   await seedFestival(context, club, createFestivalSeed('Weinfest', addDays(today, 77), 2), []);
 }

@@ -13,6 +13,7 @@ export const API_ERROR_STATUS = {
   unknownCursor: 410,
   payloadTooLarge: 413,
   tooManyArticles: 422,
+  tooManyIngredients: 422,
   rateLimited: 429,
   internal: 500,
 } as const;

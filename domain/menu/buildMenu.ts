@@ -1,10 +1,12 @@
 import { groupBy, keyBy } from 'es-toolkit';
+import { getDeclaredSubstances, type DeclaredSubstances } from '../allergens/declaration';
 import { compareStrings } from '../common/compareStrings';
 import type { SettingsIndex } from '../settings/settingsIndex';
+import { buildCostedRecipes, NO_RECIPE, type CostedRecipe } from '../stock/costs';
 import { getArticleLabel, type Article, type Category, type Cluster } from './menuSettings';
 
 /** An article with everything that selling it needs. */
-export interface MenuItem {
+export interface MenuItem extends CostedRecipe {
   id: string;
   label: string;
   article: Article;
@@ -13,6 +15,8 @@ export interface MenuItem {
   /** The article's deposit, or 0 while the deposit module is off. */
   depositCents: number;
   isSoldOut: boolean;
+  /** `null` if allergens and additives are not recorded. */
+  declaration: DeclaredSubstances | null;
 }
 
 /** One tile of the order grid: a single article, or a cluster with its variants. */
@@ -32,7 +36,19 @@ export interface Menu {
   itemsById: Record<string, MenuItem>;
 }
 
-export type MenuSettings = Pick<SettingsIndex, 'category' | 'cluster' | 'article' | 'soldOutFlag'>;
+export const MENU_SETTING_TYPES = [
+  'festival',
+  'category',
+  'cluster',
+  'article',
+  'soldOutFlag',
+  'ingredient',
+  'costSnapshot',
+  'recipe',
+  'declaration',
+] as const;
+
+export type MenuSettings = Pick<SettingsIndex, (typeof MENU_SETTING_TYPES)[number]>;
 
 export function sortForDisplay<Entry extends { id: string; sort: number }>(entries: Entry[]): Entry[] {
   return [...entries].sort((left, right) => left.sort - right.sort || compareStrings(left.id, right.id));
@@ -43,6 +59,7 @@ export function buildMenu(settings: MenuSettings, isDepositEnabled: boolean): Me
   const clusters = sortForDisplay(Object.values(settings.cluster)).filter((cluster) => !cluster.isArchived);
   const clustersById = keyBy(clusters, (cluster) => cluster.id);
   const articlesByCategory = groupBy(sortForDisplay(Object.values(settings.article)), (article) => article.categoryId);
+  const recipes = buildCostedRecipes(settings);
 
   const items = categories.flatMap((category) =>
     (articlesByCategory[category.id] ?? []).map((article) => ({
@@ -53,6 +70,8 @@ export function buildMenu(settings: MenuSettings, isDepositEnabled: boolean): Me
       cluster: clustersById[article.clusterId ?? ''] ?? null,
       depositCents: isDepositEnabled ? article.depositCents : 0,
       isSoldOut: settings.soldOutFlag[article.id]?.isSoldOut ?? false,
+      declaration: getDeclaredSubstances(settings.declaration[article.id]),
+      ...(recipes[article.id] ?? NO_RECIPE),
     })),
   );
 

@@ -2,7 +2,7 @@ import { deburr } from 'es-toolkit';
 import type { MenuItem } from './buildMenu';
 
 /** Makes `Käse`, `kaese` and `KASE` equal, and `0,5 l` equal to `0.5l`. */
-function normalizeSearchText(text: string): string {
+export function normalizeSearchText(text: string): string {
   return deburr(text.toLowerCase())
     .replace(/([aou])e/g, '$1')
     .replace(/,/g, '.')

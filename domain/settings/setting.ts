@@ -6,9 +6,12 @@ import {
   tokenRevocationSchema,
   userSchema,
 } from '../accounts/accountSettings';
+import { declarationSchema } from '../allergens/declaration';
+import { expenseSchema } from '../expenses/expense';
 import { festivalSchema } from '../festivals/festival';
 import { articleSchema, categorySchema, clusterSchema, soldOutFlagSchema } from '../menu/menuSettings';
 import { servingFilterSchema } from '../serving/servingFilter';
+import { costSnapshotSchema, ingredientSchema, recipeSchema } from '../stock/stockSettings';
 
 export const settingSchema = z.discriminatedUnion('type', [
   clubSchema,
@@ -22,6 +25,11 @@ export const settingSchema = z.discriminatedUnion('type', [
   articleSchema,
   soldOutFlagSchema,
   servingFilterSchema,
+  ingredientSchema,
+  costSnapshotSchema,
+  recipeSchema,
+  declarationSchema,
+  expenseSchema,
 ]);
 
 export type Setting = z.infer<typeof settingSchema>;

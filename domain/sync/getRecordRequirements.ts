@@ -45,6 +45,8 @@ export function getRecordRequirements(record: ImmutableRecord, authorId: string)
     case 'delivery':
     case 'deliveryUndo':
       return { permission: 'serveOrders', modules: [] };
+    case 'stockMovement':
+      return { permission: 'administer', modules: ['stock'] };
     case 'receipt':
       return getReceiptRequirements(record, authorId);
     case 'shiftOpening':

@@ -19,6 +19,11 @@ const AUDIENCE_BY_TYPE: Record<SettingType, Permission | 'owner' | 'none'> = {
   article: 'viewFestival',
   soldOutFlag: 'viewFestival',
   servingFilter: 'owner',
+  ingredient: 'viewFestival',
+  costSnapshot: 'viewFestival',
+  recipe: 'viewFestival',
+  declaration: 'viewFestival',
+  expense: 'administer',
 };
 
 export const DEVICE_SETTING_TYPES: SettingType[] = SETTING_TYPES.filter((type) => AUDIENCE_BY_TYPE[type] !== 'none');

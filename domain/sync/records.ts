@@ -11,6 +11,7 @@ import {
 } from '../orders/orderRecords';
 import { receiptSchema } from '../receipts/receipt';
 import { shiftOpeningSchema } from '../shifts/shiftRecords';
+import { stockMovementSchema } from '../stock/stockMovement';
 
 export const recordSchema = z.discriminatedUnion('type', [
   orderSchema,
@@ -21,6 +22,7 @@ export const recordSchema = z.discriminatedUnion('type', [
   tableMoveSchema,
   receiptSchema,
   shiftOpeningSchema,
+  stockMovementSchema,
 ]);
 
 export type ImmutableRecord = z.infer<typeof recordSchema>;

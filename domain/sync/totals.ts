@@ -1,4 +1,9 @@
-/** Sums over the whole festival, which a device cannot derive from its open orders. */
-export type FestivalTotals = Record<string, never>;
+import type { StockLevels } from '../stock/stockLevels';
 
-export const EMPTY_TOTALS: FestivalTotals = {};
+/** Sums over the whole festival, which a device cannot derive from its open orders. */
+export interface FestivalTotals {
+  /** Empty while the stock module is off. */
+  stock: StockLevels;
+}
+
+export const EMPTY_TOTALS: FestivalTotals = { stock: {} };

@@ -24,6 +24,7 @@ export const errors: typeof en.errors = {
   rateLimited: 'Zu viele Versuche. Versuch es später noch einmal.',
   storageFull: 'Nicht gespeichert: Der Speicher dieses Handys ist voll. Schaffe Platz und versuch es noch einmal.',
   tooManyArticles: 'Ein Fest hat höchstens {{articlesPerFestival}} Artikel.',
+  tooManyIngredients: 'Ein Verein hat höchstens {{ingredientsPerClub}} Zutaten.',
   tooManyLines: 'Eine Bestellung hat höchstens {{linesPerOrder}} Positionen. Sende sie in Teilen.',
   tooManyReceiptLines: 'Ein Beleg hat höchstens {{linesPerReceipt}} Positionen. Kassiere den Tisch in Teilen.',
   unauthorized: 'Bitte melde dich neu an.',

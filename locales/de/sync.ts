@@ -37,6 +37,7 @@ export const sync: typeof en.sync = {
     deliveryUndo: 'Haken zurückgenommen',
     cancellation: 'Storno',
     tableMove: 'Tischwechsel',
+    stockMovement: 'Lagerbuchung',
     receipt: 'Beleg',
     shiftOpening: 'Schicht begonnen',
   },

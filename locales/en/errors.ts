@@ -21,6 +21,7 @@ export const errors = {
   rateLimited: 'Too many attempts. Try again later.',
   storageFull: 'Not saved: this phone’s storage is full. Free some space and try again.',
   tooManyArticles: 'A festival has at most {{articlesPerFestival}} articles.',
+  tooManyIngredients: 'A club has at most {{ingredientsPerClub}} ingredients.',
   tooManyLines: 'An order has at most {{linesPerOrder}} lines. Send it in parts.',
   tooManyReceiptLines: 'A receipt has at most {{linesPerReceipt}} lines. Settle the table in parts.',
   unauthorized: 'Please sign in again.',

@@ -35,6 +35,7 @@ export const sync = {
     deliveryUndo: 'Tick undone',
     cancellation: 'Cancellation',
     tableMove: 'Table move',
+    stockMovement: 'Stock entry',
     receipt: 'Receipt',
     shiftOpening: 'Shift opened',
   },

@@ -6,6 +6,7 @@ import type { OrderTables } from '../orders/tables';
 import type { ReceiptTables } from '../receipts/tables';
 import type { SettingTables } from '../settings/tables';
 import type { ShiftTables } from '../shifts/tables';
+import type { StockTables } from '../stock/tables';
 import type { SyncTables } from '../sync/tables';
 
 export type Tables = AccountTables &
@@ -15,6 +16,7 @@ export type Tables = AccountTables &
   ReceiptTables &
   SettingTables &
   ShiftTables &
+  StockTables &
   SyncTables;
 
 /** The connection pool or a transaction. */

@@ -12,6 +12,11 @@ export const TABLE_BY_SETTING_TYPE = {
   article: 'articles',
   soldOutFlag: 'soldOutFlags',
   servingFilter: 'servingFilters',
+  ingredient: 'ingredients',
+  costSnapshot: 'costSnapshots',
+  recipe: 'recipes',
+  declaration: 'declarations',
+  expense: 'expenses',
 } as const satisfies Record<SettingType, string>;
 
 /** Each setting type has a table with one column per field. */

@@ -83,6 +83,10 @@ export async function saveSetting<Type extends SettingType>(
   return setting as SettingOf<Type>;
 }
 
+function isUnchanged(current: SettingVersion, draft: object): boolean {
+  return isEqual(current, { ...current, ...draft, updatedAt: current.updatedAt, nodeId: current.nodeId });
+}
+
 /**
  * Like `saveSetting`, but throws 409 if the stored version is not `expectedUpdatedAt`.
  * A draft that equals the stored setting succeeds, so a request may be repeated.
@@ -93,11 +97,7 @@ export async function saveFormEdit<Type extends SettingType>(
   expectedUpdatedAt: string | null,
 ): Promise<SettingOf<Type>> {
   const current = await findSetting<Type>(write, draft.type, draft.id);
-  if (
-    current &&
-    isEqual(omit(current, ['updatedAt', 'nodeId']), omit({ ...current, ...draft }, ['updatedAt', 'nodeId']))
-  )
-    return current;
+  if (current && isUnchanged(current, draft)) return current;
   if (current && current.updatedAt !== expectedUpdatedAt) {
     throw new HttpError(
       'editConflict',

@@ -1,14 +1,12 @@
 import type { RoleGrant } from '@wimpel/domain/accounts/accountSettings';
 import { getActiveRoles } from '@wimpel/domain/accounts/permissions';
-import { buildMenu } from '@wimpel/domain/menu/buildMenu';
+import { buildMenu, MENU_SETTING_TYPES } from '@wimpel/domain/menu/buildMenu';
 import type { SettingsIndex } from '@wimpel/domain/settings/settingsIndex';
 import { EMPTY_TOTALS } from '@wimpel/domain/sync/totals';
 import type { ConnectionStatus, FestivalView } from '@/types/festivalView';
 import type { FestivalCache } from './FestivalCache';
 import type { RegisterDirectory } from './RegisterDirectory';
 import type { FestivalIdentity } from './storageKeys';
-
-const MENU_SETTING_TYPES = ['festival', 'category', 'cluster', 'article', 'soldOutFlag'] as const;
 
 export interface MemberIdentity extends FestivalIdentity {
   userId: string;
