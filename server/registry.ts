@@ -1,7 +1,9 @@
 import { registerAuthRoutes } from './accounts/authRoutes';
 import { sendResetCodeJob } from './accounts/passwordReset';
 import { registerClubRoutes } from './clubs/clubRoutes';
+import { registerAllergenRoutes } from './allergens/allergenRoutes';
 import type { ServerContext } from './context';
+import { registerExpenseRoutes } from './expenses/expenseRoutes';
 import { registerFestivalRoutes } from './festivals/festivalRoutes';
 import type { HttpApp } from './http/createHttpApp';
 import type { Job } from './jobs/defineJob';
@@ -11,6 +13,7 @@ import { registerDeletionPageRoutes } from './profile/deletionPageRoutes';
 import { registerProfileRoutes } from './profile/profileRoutes';
 import { registerServingRoutes } from './serving/servingRoutes';
 import { registerCashRoutes } from './shifts/cashRoutes';
+import { registerStockRoutes } from './stock/stockRoutes';
 import { registerSyncRoutes } from './sync/syncRoutes';
 import { registerInvitationRoutes } from './team/invitationRoutes';
 import { registerJoinRoutes } from './team/joinRoutes';
@@ -30,6 +33,9 @@ export const ROUTE_REGISTRARS: ((app: HttpApp, context: ServerContext) => void)[
   registerFestivalRoutes,
   registerMenuRoutes,
   registerServingRoutes,
+  registerStockRoutes,
+  registerExpenseRoutes,
+  registerAllergenRoutes,
   registerSyncRoutes,
   registerCashRoutes,
   registerVoucherRoutes,

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AllergensAdminRow } from '@/components/allergens/AllergensAdminRow';
+import { ExpensesAdminRow } from '@/components/expenses/ExpensesAdminRow';
 import { DetailsAdminRow, ModulesAdminRow, StatusAdminRow } from '@/components/festivals/FestivalAdminRows';
 import { ArchiveAdminRow, ArticlesAdminRow, CategoriesAdminRow } from '@/components/menu/MenuAdminRows';
+import { OwnConsumptionAdminRow, RecipesAdminRow, StockAdminRow } from '@/components/stock/StockAdminRows';
 import { TeamAdminRow } from '@/components/team/TeamAdminRow';
 import { VouchersAdminRow } from '@/components/vouchers/VouchersAdminRow';
 import { AdminSection } from './AdminSection';
@@ -13,11 +16,31 @@ export function AdminSections(): ReactElement {
     <>
       <AdminSection
         title={t('admin.menu')}
-        rows={[{ component: ArticlesAdminRow }, { component: CategoriesAdminRow }, { component: ArchiveAdminRow }]}
+        rows={[
+          { component: ArticlesAdminRow },
+          { component: CategoriesAdminRow },
+          { component: AllergensAdminRow },
+          { component: ArchiveAdminRow },
+        ]}
       />
       <AdminSection
         title={t('admin.festival')}
-        rows={[{ component: TeamAdminRow }, { component: VouchersAdminRow, module: 'vouchers' }, { component: ModulesAdminRow }, { component: DetailsAdminRow }, { component: StatusAdminRow }]}
+        rows={[
+          { component: TeamAdminRow },
+          { component: VouchersAdminRow, module: 'vouchers' },
+          { component: ModulesAdminRow },
+          { component: DetailsAdminRow },
+          { component: StatusAdminRow },
+        ]}
+      />
+      <AdminSection
+        title={t('stock.adminSection')}
+        rows={[
+          { component: StockAdminRow, module: 'stock' },
+          { component: RecipesAdminRow, module: 'stock' },
+          { component: OwnConsumptionAdminRow, module: 'stock' },
+          { component: ExpensesAdminRow },
+        ]}
       />
       <AdminSection title={t('admin.club')} rows={[{ component: ClubAdminRow }]} />
     </>

@@ -12,7 +12,9 @@ import { getLongestWordLength } from '@/components/ui/useMinLabelWidth';
 import { BRAND, RADIUS, SPACING } from '@/constants/theme';
 import { createStyles } from '@/contexts/ThemeContext';
 import { useCartCount } from '@/hooks/ordering/useCart';
+import { useLowPortionCount } from '@/hooks/stock/useStock';
 import { useFormatMoney } from '@/hooks/useLanguage';
+import { PortionsBadge } from './PortionsBadge';
 
 /** A longer word fits the narrowest tile only in a smaller size. */
 const MAX_WORD_LENGTH = 10;
@@ -37,6 +39,7 @@ export const ArticleTile = memo(function ArticleTile({
     tableNo,
     tile.items.map((item) => item.id),
   );
+  const portionCount = useLowPortionCount(tile.items);
 
   const [{ article, category }] = tile.items;
   const prices = tile.items.filter((item) => !item.isSoldOut).map((item) => item.article.priceCents);
@@ -53,15 +56,23 @@ export const ArticleTile = memo(function ArticleTile({
       aria-label={compact([
         tile.label,
         formatPrice(),
+        portionCount !== null && t('ordering.portionsLeft', { total: portionCount }),
         cartCount > 0 && t('ordering.inCart', { total: cartCount }),
       ]).join(', ')}
+      accessibilityHint={t('ordering.holdForAllergens')}
       isSelected={cartCount > 0}
       onPress={() => onPress(tile)}
       onLongPress={() => onLongPress(tile)}
       style={[styles.tile, isSoldOut && styles.soldOut]}
     >
       <Row align="flex-start" justify="space-between" gap="none">
-        <FoodIcon icon={article.icon} tone={isSoldOut ? 'gray' : category.color} />
+        {portionCount === null ? (
+          <FoodIcon icon={article.icon} tone={isSoldOut ? 'gray' : category.color} />
+        ) : (
+          <View style={styles.portions}>
+            <PortionsBadge portionCount={portionCount} />
+          </View>
+        )}
         {cartCount > 0 ? (
           <View style={styles.badge}>
             <Text variant="strong" weight="bold" color="onPrimary" maxScale={1.4}>
@@ -91,6 +102,8 @@ export const ArticleTile = memo(function ArticleTile({
 const useStyles = createStyles((colors) => ({
   tile: { minHeight: 108, justifyContent: 'space-between', gap: SPACING.sm },
   soldOut: { borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: colors.page, boxShadow: [] },
+  // As tall as the icon that it replaces, so that the grid does not move when stock runs low.
+  portions: { flexShrink: 1, minHeight: 40, paddingTop: 2 },
   badge: {
     minWidth: 28,
     minHeight: 28,

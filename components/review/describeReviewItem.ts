@@ -61,6 +61,14 @@ export function describeReviewItem(
         message: t('review.overusedVoucher.message', { used: item.useCount, max: item.maxUses }),
         remedy: { label: t('bill.showReceipt'), href: `/receipt/${item.receiptId}` },
       };
+    case 'oversoldStock':
+      return {
+        icon: 'cube',
+        tone: 'amber',
+        title: t('review.oversoldStock.title', { name: item.name }),
+        message: t('review.oversoldStock.message'),
+        remedy: { label: t('review.openStock'), href: `/admin/stock/${item.ingredientId}` },
+      };
     case 'flaggedOperations':
       return {
         icon: 'flag',

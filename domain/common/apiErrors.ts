@@ -18,6 +18,7 @@ export const API_ERROR_STATUS = {
   payloadTooLarge: 413,
   tooManyArticles: 422,
   tooManyVouchers: 422,
+  tooManyIngredients: 422,
   rateLimited: 429,
   internal: 500,
 } as const;

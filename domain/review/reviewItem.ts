@@ -25,6 +25,7 @@ type ReviewDetails =
   | { kind: 'concurrentChange'; tableNo: number; name: string }
   | { kind: 'excessRefund'; receiptId: string; receiptNumber: number; amountCents: number }
   | { kind: 'overusedVoucher'; promotionId: string; code: string; useCount: number; maxUses: number; receiptId: string }
+  | { kind: 'oversoldStock'; ingredientId: string; name: string }
   | { kind: 'flaggedOperations'; flag: OperationFlag; operationCount: number }
   | { kind: 'refusedOperation'; code: Refusal['code']; tableNo: number | null; amountCents: number | null };
 

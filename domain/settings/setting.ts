@@ -6,11 +6,14 @@ import {
   tokenRevocationSchema,
   userSchema,
 } from '../accounts/accountSettings';
+import { declarationSchema } from '../allergens/declaration';
+import { expenseSchema } from '../expenses/expense';
 import { festivalSchema } from '../festivals/festival';
 import { articleSchema, categorySchema, clusterSchema, menuOrderSchema, soldOutFlagSchema } from '../menu/menuSettings';
 import { servingFilterSchema } from '../serving/servingFilter';
 import { invitationSchema } from '../team/invitation';
 import { promotionSchema } from '../vouchers/promotion';
+import { costSnapshotSchema, ingredientSchema, recipeSchema } from '../stock/stockSettings';
 
 export const settingSchema = z.discriminatedUnion('type', [
   clubSchema,
@@ -27,6 +30,11 @@ export const settingSchema = z.discriminatedUnion('type', [
   menuOrderSchema,
   servingFilterSchema,
   promotionSchema,
+  ingredientSchema,
+  costSnapshotSchema,
+  recipeSchema,
+  declarationSchema,
+  expenseSchema,
 ]);
 
 export type Setting = z.infer<typeof settingSchema>;

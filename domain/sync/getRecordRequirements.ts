@@ -54,6 +54,8 @@ export function getRecordRequirements(
     }
     case 'deliveryUndo':
       return { permission: 'serveOrders', modules: [] };
+    case 'stockMovement':
+      return { permission: 'administer', modules: ['stock'] };
     case 'receipt':
       return getReceiptRequirements(record, authorId);
     case 'shiftOpening':

@@ -22,6 +22,11 @@ const AUDIENCE_BY_TYPE: Record<SettingType, Permission | 'owner' | 'none'> = {
   menuOrder: 'viewFestival',
   servingFilter: 'owner',
   promotion: 'takeCash',
+  ingredient: 'viewFestival',
+  costSnapshot: 'viewFestival',
+  recipe: 'viewFestival',
+  declaration: 'viewFestival',
+  expense: 'administer',
 };
 
 export const DEVICE_SETTING_TYPES: SettingType[] = SETTING_TYPES.filter((type) => AUDIENCE_BY_TYPE[type] !== 'none');

@@ -12,6 +12,7 @@ import {
 import { receiptSchema } from '../receipts/receipt';
 import { reviewSchema } from '../review/reviewItem';
 import { cashBookEntrySchema, shiftClosingSchema, shiftOpeningSchema } from '../shifts/shiftRecords';
+import { stockMovementSchema } from '../stock/stockMovement';
 
 export const recordSchema = z.discriminatedUnion('type', [
   orderSchema,
@@ -25,6 +26,7 @@ export const recordSchema = z.discriminatedUnion('type', [
   shiftClosingSchema,
   cashBookEntrySchema,
   reviewSchema,
+  stockMovementSchema,
 ]);
 
 export type ImmutableRecord = z.infer<typeof recordSchema>;

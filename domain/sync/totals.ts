@@ -1,4 +1,5 @@
 import type { PromotionUsage } from '../vouchers/voucherUses';
+import type { StockLevels } from '../stock/stockLevels';
 
 /** Sums over the whole festival, which a device cannot derive from its open orders. */
 export interface FestivalTotals {
@@ -6,10 +7,13 @@ export interface FestivalTotals {
   usageByPromotionId: Record<string, PromotionUsage>;
   /** The shifts that were closed on another device than their own. */
   remotelyClosedShiftIds: string[];
+  /** Empty while the stock module is off. */
+  stock: StockLevels;
 }
 
 export const EMPTY_TOTALS: FestivalTotals = {
   depositOutstandingCents: 0,
   usageByPromotionId: {},
   remotelyClosedShiftIds: [],
+  stock: {},
 };

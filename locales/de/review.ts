@@ -33,6 +33,11 @@ export const review: typeof en.review = {
     message:
       'Er wurde {{used}}-mal eingelöst, erlaubt war {{max}}-mal. Lass es gelten oder storniere den letzten Beleg und kassiere bar.',
   },
+  openStock: 'Zum Lager',
+  oversoldStock: {
+    title: '{{name}}: mehr verkauft als im Lager',
+    message: 'Vermutlich fehlt ein Einkauf. Ein Admin trägt ihn nach oder zählt den Bestand.',
+  },
   flaggedOperations_one: '{{count}} Buchung zum Prüfen',
   flaggedOperations_other: '{{count}} Buchungen zum Prüfen',
   flags: {

@@ -30,6 +30,11 @@ export const review = {
     message:
       'It was redeemed {{used}} times, with a limit of {{max}}. Accept that, or reverse the last receipt and take cash.',
   },
+  openStock: 'Open stock',
+  oversoldStock: {
+    title: '{{name}}: more sold than in stock',
+    message: 'A purchase is probably missing. An admin books it or counts the stock.',
+  },
   flaggedOperations_one: '{{count}} entry to check',
   flaggedOperations_other: '{{count}} entries to check',
   flags: {

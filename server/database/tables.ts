@@ -8,6 +8,7 @@ import type { ReceiptTables } from '../receipts/tables';
 import type { ReviewTables } from '../review/tables';
 import type { SettingTables } from '../settings/tables';
 import type { ShiftTables } from '../shifts/tables';
+import type { StockTables } from '../stock/tables';
 import type { SyncTables } from '../sync/tables';
 import type { VoucherTables } from '../vouchers/tables';
 
@@ -20,6 +21,7 @@ export type Tables = AccountTables &
   ReviewTables &
   SettingTables &
   ShiftTables &
+  StockTables &
   SyncTables &
   VoucherTables;
 

@@ -41,6 +41,8 @@ const COPY_RULES: CopyRule[] = [
     if (!isCopied(categoryId)) return null;
     return { categoryId: mapId(categoryId), clusterId: clusterId && isCopied(clusterId) ? mapId(clusterId) : null };
   }),
+  defineCopyRule('recipe', ({ id }, { isCopied }) => (isCopied(id) ? {} : null)),
+  defineCopyRule('declaration', ({ id }, { isCopied }) => (isCopied(id) ? {} : null)),
   defineCopyRule('menuOrder', ({ id, entryIds }, { mapId, isCopied }) =>
     isCopied(id) ? { entryIds: entryIds.filter(isCopied).map(mapId) } : null,
   ),

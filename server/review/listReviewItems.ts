@@ -1,6 +1,7 @@
 import { compareStrings } from '@wimpel/domain/common/compareStrings';
 import { MAX_REVIEW_ITEMS, type ReviewItem } from '@wimpel/domain/review/reviewItem';
 import type { FestivalScope } from '../database/tables';
+import { listOversoldStock } from '../stock/listOversoldStock';
 import { listOverusedVouchers } from '../vouchers/listOverusedVouchers';
 import { listConflicts, listFlaggedOperations, listRefusedOperations } from './reviewSources';
 
@@ -10,6 +11,7 @@ type ReviewSource = (scope: FestivalScope, reviewedKeys: string[]) => Promise<Re
 const REVIEW_SOURCES: ReviewSource[] = [
   listConflicts,
   listOverusedVouchers,
+  listOversoldStock,
   listFlaggedOperations,
   listRefusedOperations,
 ];

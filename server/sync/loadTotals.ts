@@ -2,6 +2,7 @@ import type { FestivalTotals } from '@wimpel/domain/sync/totals';
 import type { Member } from '../accounts/authentication';
 import { listRemotelyClosedShiftIds, loadDepositOutstanding } from '../shifts/shiftQueries';
 import { loadPromotionUsage } from '../vouchers/voucherQueries';
+import { loadStockLevels } from '../stock/stockQueries';
 
 /** Runs in every pull that has changes, so no query here may grow with the festival's sales. */
 export async function loadTotals(member: Member): Promise<FestivalTotals> {
@@ -9,5 +10,6 @@ export async function loadTotals(member: Member): Promise<FestivalTotals> {
     depositOutstandingCents: await loadDepositOutstanding(member),
     usageByPromotionId: await loadPromotionUsage(member),
     remotelyClosedShiftIds: await listRemotelyClosedShiftIds(member),
+    stock: member.festival.modules.stock ? await loadStockLevels(member) : {},
   };
 }

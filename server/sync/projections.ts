@@ -5,6 +5,7 @@ import { projectReceipts } from '../receipts/projectReceipts';
 import { projectReview } from '../review/projectReview';
 import { projectShifts } from '../shifts/projectShifts';
 import { projectVoucherUses } from '../vouchers/projectVoucherUses';
+import { projectStock } from '../stock/projectStock';
 import type { Booking } from './Booking';
 
 /** Keep the typed tables up to date. They run in this sequence, for pushed and replicated records alike. */
@@ -15,5 +16,6 @@ export const PROJECTIONS: ((booking: Booking) => Promise<void>)[] = [
   projectVoucherUses,
   projectHistory,
   projectReview,
+  projectStock,
   activateFestival,
 ];

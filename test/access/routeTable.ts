@@ -1,6 +1,8 @@
 // The caller `removed` is a former cashier of the festival, and `otherClub` is the admin of another club.
 
 const ADMIN = ['admin'];
+const CASHIERS = ['admin', 'cashier'];
+const SELLERS = ['admin', 'cashier', 'waiter'];
 const MEMBERS = ['admin', 'cashier', 'waiter', 'counter'];
 /** For a route that names no festival and acts on the caller's own club. */
 const ANY_CLUB_ADMIN = ['admin', 'otherClub'];
@@ -63,6 +65,17 @@ export const EXPECTED_CALLERS = {
   'DELETE /festivals/:festivalId/invitations/:id': ADMIN,
   'POST /festivals/:festivalId/join-codes': ADMIN,
   'POST /festivals/:festivalId/admin-invitations': ADMIN,
+
+  'GET /festivals/:festivalId/shifts': CASHIERS,
+  'GET /festivals/:festivalId/shifts/:id': SELLERS,
+  'GET /festivals/:festivalId/receipts/:id': SELLERS,
+  'GET /festivals/:festivalId/history': SELLERS,
+  'GET /festivals/:festivalId/review-items': CASHIERS,
+  'GET /festivals/:festivalId/closing-checklist': ADMIN,
+  'PUT /festivals/:festivalId/promotions/:id': ADMIN,
+
+  'PUT /festivals/:festivalId/articles/:id/recipe': ADMIN,
+  'GET /festivals/:festivalId/own-consumption': ADMIN,
 
   'PUT /festivals/:festivalId/serving-filter': MEMBERS,
   'POST /sync/push': MEMBERS,
