@@ -69,13 +69,21 @@ export const EXPECTED_CALLERS = {
   'GET /festivals/:festivalId/shifts': CASHIERS,
   'GET /festivals/:festivalId/shifts/:id': SELLERS,
   'GET /festivals/:festivalId/receipts/:id': SELLERS,
-  'GET /festivals/:festivalId/history': SELLERS,
+  // A waiter must name their own `authorId`.
+  'GET /festivals/:festivalId/history': CASHIERS,
   'GET /festivals/:festivalId/review-items': CASHIERS,
   'GET /festivals/:festivalId/closing-checklist': ADMIN,
   'PUT /festivals/:festivalId/promotions/:id': ADMIN,
 
   'PUT /festivals/:festivalId/articles/:id/recipe': ADMIN,
+  'PUT /festivals/:festivalId/articles/:id/declaration': ADMIN,
+  'PUT /festivals/:festivalId/ingredients/:id': ADMIN,
+  'PUT /festivals/:festivalId/expenses/:id': ADMIN,
   'GET /festivals/:festivalId/own-consumption': ADMIN,
+  'DELETE /festivals/:festivalId/articles/:id/declaration': ADMIN,
+  'DELETE /festivals/:festivalId/expenses/:id': ADMIN,
+  'DELETE /festivals/:festivalId/ingredients/:id': ADMIN,
+  'GET /festivals/:festivalId/ingredients/:id/movements': ADMIN,
 
   'PUT /festivals/:festivalId/serving-filter': MEMBERS,
   'POST /sync/push': MEMBERS,
