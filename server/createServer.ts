@@ -1,10 +1,14 @@
+import type { AddressInfo } from 'node:net';
+import { DEFAULT_NODE_PORT } from '@wimpel/domain/nodes/addresses';
 import type { ServerContext, ServerDependencies } from './context';
 import { connectDatabase } from './database/connectDatabase';
 import { migrateDatabase } from './database/migrateDatabase';
 import { enforceAccess } from './http/access';
 import { createHttpApp, type HttpApp } from './http/createHttpApp';
 import { startWorker } from './jobs/startWorker';
+import { getListeningUrl } from './nodes/getListeningUrl';
 import { loadNodeIdentity } from './nodes/loadNodeIdentity';
+import { startReplication } from './nodes/replication/startReplication';
 import { authenticateSocket } from './realtime/authenticateSocket';
 import { createRealtime } from './realtime/createRealtime';
 import { JOBS, ROUTE_REGISTRARS } from './registry';
@@ -16,24 +20,34 @@ export interface Server {
   close: () => Promise<void>;
 }
 
-/** Migrates the database and starts the job worker. The caller starts listening with `app.listen`. */
+/** Migrates the database and starts the job worker. The caller calls `app.listen`, which also starts replication. */
 export async function createServer(dependencies: ServerDependencies): Promise<Server> {
   const app = await createHttpApp(dependencies);
   const { db, pool } = await connectDatabase(dependencies.databaseUrl, app.log);
-  await migrateDatabase(db);
+  await migrateDatabase({ db, pool }, app.log);
+
+  let listeningAddress: AddressInfo = { address: '0.0.0.0', family: 'IPv4', port: DEFAULT_NODE_PORT };
+  let stopReplication: (() => Promise<void>) | undefined;
 
   const context: ServerContext = {
     ...dependencies,
     db,
     log: app.log,
     node: await loadNodeIdentity(db, dependencies.secret),
-    realtime: createRealtime(app, (handshake) => authenticateSocket(context, handshake)),
+    getPublicUrl: () => dependencies.configuredUrl ?? getListeningUrl(listeningAddress),
+    realtime: createRealtime(app, dependencies, (handshake) => authenticateSocket(context, handshake)),
   };
   enforceAccess(app, context);
   for (const registerRoutes of ROUTE_REGISTRARS) registerRoutes(app, context);
   const worker = await startWorker(context, pool, JOBS);
 
+  app.server.once('listening', () => {
+    listeningAddress = app.server.address() as AddressInfo;
+    if (context.nodeKind === 'onSite') stopReplication = startReplication(context);
+  });
+
   async function close(): Promise<void> {
+    await stopReplication?.();
     await app.close();
     await worker.stop();
     await db.destroy();

@@ -1,17 +1,27 @@
 import { createServer } from './createServer';
 import { createSmtpMailer } from './mail/createSmtpMailer';
-import { readEnvironment } from './process/readEnvironment';
+import { ALLOWED_RANGES, createAddressPolicy } from './nodes/addressPolicy';
+import { loadEnvironment } from './process/loadEnvironment';
+import { printNodeAddress } from './process/printNodeAddress';
 import { runProgram, stopOnSignal } from './process/runProgram';
 
 runProgram(async () => {
-  const environment = readEnvironment(process.env);
+  const environment = loadEnvironment();
+  const { SMTP_URL, MAIL_FROM } = environment;
+  const nodeKind = environment.NODE_KIND === 'cloud' ? 'cloud' : 'onSite';
   const server = await createServer({
+    nodeKind,
+    configuredUrl: environment.PUBLIC_URL ?? null,
+    trustedProxies: environment.TRUSTED_PROXIES,
     databaseUrl: environment.DATABASE_URL,
     secret: environment.SERVER_SECRET,
     logLevel: environment.LOG_LEVEL,
     clock: Date,
-    mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+    mailer: SMTP_URL && MAIL_FROM ? createSmtpMailer(SMTP_URL, MAIL_FROM) : null,
+    fetchCloud: fetch,
+    resolveAllowedAddress: createAddressPolicy(ALLOWED_RANGES[nodeKind]),
   });
   stopOnSignal(server.close);
   await server.app.listen({ host: environment.HOST, port: environment.PORT });
+  if (nodeKind === 'onSite') await printNodeAddress(server.context.getPublicUrl());
 });

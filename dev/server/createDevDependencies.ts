@@ -1,4 +1,5 @@
 import type { ServerDependencies } from '@wimpel/server/context';
+import { createAddressPolicy } from '@wimpel/server/nodes/addressPolicy';
 import { FakeMailer } from '../fakes/FakeMailer';
 
 export interface DevDependencies extends ServerDependencies {
@@ -7,10 +8,17 @@ export interface DevDependencies extends ServerDependencies {
 
 export function createDevDependencies(databaseUrl: string): DevDependencies {
   return {
+    nodeKind: 'cloud',
+    configuredUrl: null,
+    trustedProxies: [],
     databaseUrl,
     secret: 'development-secret-that-protects-nothing',
     logLevel: 'warn',
     clock: Date,
     mailer: new FakeMailer(),
+    fetchCloud: fetch,
+    resolveAllowedAddress: createAddressPolicy(['loopback'], async (name) =>
+      name === 'localhost' ? ['127.0.0.1'] : [],
+    ),
   };
 }

@@ -7,10 +7,10 @@ import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases';
 
 export const DEV_SERVER_PORT = Number(process.env.PORT ?? 3000);
 
-export async function startDevServer(): Promise<Server> {
-  await createDatabaseIfMissing(DEV_DATABASE_URL);
+export async function startDevServer(databaseUrl = DEV_DATABASE_URL): Promise<Server> {
+  await createDatabaseIfMissing(databaseUrl);
   const server = await createServer({
-    ...createDevDependencies(DEV_DATABASE_URL),
+    ...createDevDependencies(databaseUrl),
     mailer: new FakeMailer(({ to, subject, text }) => console.log(`\nE-mail to ${to}: ${subject}\n${text}\n`)),
   });
   await seedDemoClub(server.context);

@@ -1,10 +1,20 @@
+import { z } from 'zod';
 import type { GrantScope } from '../accounts/permissions';
+import { counterSchema, idSchema, timestampSchema } from '../common/schemas';
 import { DAY_MS, MINUTE_MS, toTimestamp } from '../common/time';
 import type { Festival } from '../festivals/festival';
 import { checkOperation } from './checkOperation';
-import { operationSchema, type Operation, type OperationFlag, type Refusal } from './operation';
+import {
+  MAX_REFUSAL_LENGTH,
+  operationFlagSchema,
+  operationSchema,
+  refusalSchema,
+  type Operation,
+  type OperationFlag,
+  type Refusal,
+} from './operation';
 import type { PushRequest } from './protocol';
-import type { ImmutableRecord } from './records';
+import { recordSchema, type ImmutableRecord } from './records';
 
 const MAX_CLOCK_LEAD_MS = 5 * MINUTE_MS;
 const MAX_QUEUE_AGE_MS = 30 * DAY_MS;
@@ -29,6 +39,24 @@ export interface AdmittedOperation {
   refusedBody: string | null;
 }
 
+export const admittedOperationSchema: z.ZodType<AdmittedOperation> = z
+  .object({
+    id: idSchema,
+    festivalId: idSchema,
+    registerId: idSchema,
+    sequence: counterSchema.nullable(),
+    deviceId: idSchema.nullable(),
+    authorId: idSchema.nullable(),
+    uploadedBy: idSchema.nullable(),
+    createdAt: timestampSchema,
+    receivedAt: timestampSchema,
+    records: z.array(recordSchema),
+    flags: z.array(operationFlagSchema),
+    refusal: refusalSchema.nullable(),
+    refusedBody: z.string().nullable(),
+  })
+  .refine(({ refusal, records }) => refusal === null || records.length === 0, 'a refused operation has no records');
+
 export interface AdmissionContext {
   festival: Festival;
   uploadedBy: string;
@@ -50,7 +78,8 @@ function decideOperation(body: unknown, context: AdmissionContext): Decision {
   const parsed = operationSchema.safeParse(body);
   if (!parsed.success) {
     const [issue] = parsed.error.issues;
-    const refusal: Refusal = { code: 'invalidInput', message: `${issue?.path.join('.')}: ${issue?.message}` };
+    const message = `${issue?.path.join('.')}: ${issue?.message}`.slice(0, MAX_REFUSAL_LENGTH);
+    const refusal: Refusal = { code: 'invalidInput', message };
     return { authorId: null, createdAt: toTimestamp(context.nowMs), records: [], flags: [], refusal };
   }
 

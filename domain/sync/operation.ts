@@ -17,9 +17,11 @@ export const operationSchema = operationKeySchema.extend({
   records: z.array(recordSchema).min(1).max(LIMITS.recordsPerOperation),
 });
 
+export const MAX_REFUSAL_LENGTH = 1000;
+
 export const refusalSchema = z.object({
   code: z.enum(['invalidInput', 'forbidden', 'moduleDisabled', 'festivalClosed']),
-  message: z.string().max(1000),
+  message: z.string().max(MAX_REFUSAL_LENGTH),
 });
 
 /** Reasons for which a booked operation needs a person's review. */

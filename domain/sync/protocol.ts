@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../common/limits';
 import { idSchema } from '../common/schemas';
+import type { KnownNode } from '../nodes/nodes';
 import type { Setting } from '../settings/setting';
 import { operationKeySchema, type OperationFlag, type Refusal } from './operation';
 import type { OrderBundle } from './records';
@@ -52,16 +53,13 @@ export interface PullResponse {
   version: number;
   hasMore: boolean;
   nodeTime: string;
+  /** The club's nodes, starting with the one that answered. */
+  nodes: KnownNode[];
   acknowledged: Acknowledgement;
   settings: Setting[];
   orders: OrderBundle[];
   /** `null` if nothing changed or more pages follow. */
   totals: FestivalTotals | null;
-}
-
-export interface HealthResponse {
-  status: 'ok';
-  nodeId: string;
 }
 
 /** Returns the HTTP status of a push. With each of them the body is a `PushResponse`. */

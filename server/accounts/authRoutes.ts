@@ -10,6 +10,7 @@ import { HOUR_MS, MINUTE_MS } from '@wimpel/domain/common/time';
 import type { ServerContext } from '../context';
 import { getUser } from '../http/access';
 import type { HttpApp } from '../http/createHttpApp';
+import { HttpError } from '../http/HttpError';
 import { authenticateUser } from './authentication';
 import { getAccount } from './getAccount';
 import { resetPassword, sendResetCodeJob } from './passwordReset';
@@ -44,6 +45,8 @@ export function registerAuthRoutes(app: HttpApp, context: ServerContext): void {
     '/auth/forgot',
     { config: { access: 'public', rateLimit: createEmailLimit(5, HOUR_MS) }, schema: { body: forgotRequestSchema } },
     async (request, reply) => {
+      if (!context.mailer)
+        throw new HttpError('mailUnavailable', 'this node has no SMTP_URL; use `npm run reset-code`');
       await sendResetCodeJob.enqueue(context.db, request.body);
       return reply.status(204).send();
     },

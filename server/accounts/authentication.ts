@@ -3,9 +3,10 @@ import type { Festival } from '@wimpel/domain/festivals/festival';
 import type { ServerContext } from '../context';
 import type { ClubScope, FestivalScope } from '../database/tables';
 import { HttpError } from '../http/HttpError';
+import { deferUnknownUser } from '../nodes/replicationLag';
 import { getSetting } from '../settings/settingQueries';
 import { listUserAccess, type UserAccess } from './accountQueries';
-import { verifyToken, type TokenUse } from './tokens';
+import { verifyToken, type TokenClaims, type TokenUse } from './tokens';
 
 export type AuthenticatedUser = ClubScope & UserAccess;
 
@@ -19,14 +20,16 @@ export async function authenticateUser(
   context: ServerContext,
   token: string,
   use: TokenUse,
-): Promise<AuthenticatedUser> {
+): Promise<AuthenticatedUser & TokenClaims> {
   const claims = await verifyToken(context, token, use);
   const scope = { db: context.db, clubId: claims.clubId };
   const [access] = await listUserAccess(scope, [claims.userId]);
+  if (!access) await deferUnknownUser(context, claims);
   if (!access || access.isArchived || access.revocationCount > claims.revocationCount) {
     throw new HttpError('unauthorized', `${use} token was revoked`);
   }
-  return { ...scope, ...access };
+  // The token's `revocationCount` is the higher one if this node still lacks a revocation from before the sign-in.
+  return { ...scope, ...access, ...claims };
 }
 
 /** Throws 404 if the festival is not one of the user's club, and 403 if the user lacks `permission` there. */

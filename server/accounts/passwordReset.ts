@@ -13,7 +13,7 @@ import { createResetMail } from './resetMail';
 import { revokeTokens } from './revokeTokens';
 import { saveCredential } from './saveCredential';
 
-const VALIDITY_MINUTES = 30;
+export const VALIDITY_MINUTES = 30;
 const MAX_ATTEMPTS = 5;
 
 function createInvalidCodeError(): HttpError {
@@ -44,7 +44,7 @@ export const sendResetCodeJob = defineJob({
   maxAttempts: 5,
   async run(context, { email, language }) {
     const code = await createResetCode(context, email);
-    if (code) await context.mailer.send({ to: email, ...createResetMail(code, VALIDITY_MINUTES, language) });
+    if (code) await context.mailer?.send({ to: email, ...createResetMail(code, VALIDITY_MINUTES, language) });
   },
 });
 

@@ -4,6 +4,8 @@ import type { RegisterRequest } from '@wimpel/domain/accounts/authSchemas';
 import { LIMITS } from '@wimpel/domain/common/limits';
 import { runClubWrite } from '../changes/runClubWrite';
 import type { ServerContext } from '../context';
+import { HttpError } from '../http/HttpError';
+import { findHeldClubId } from '../nodes/findHeldClubId';
 import { saveSettings } from '../settings/writeSettings';
 import { hashPassword } from './passwords';
 import { saveCredential } from './saveCredential';
@@ -23,6 +25,9 @@ export async function registerClub(context: ServerContext, request: RegisterRequ
   const clubWide = { festivalId: null, isArchived: false };
 
   await runClubWrite(context, { clubId }, async (write) => {
+    if (context.nodeKind === 'onSite' && (await findHeldClubId(write.db))) {
+      throw new HttpError('nodeHasClub', 'this on-site node already holds a club');
+    }
     await saveCredential(write, userId, { email, passwordHash });
     await saveSettings(write, [
       { ...clubWide, ...CLUB_DEFAULTS, type: 'club', id: clubId, name: clubName },

@@ -1,10 +1,13 @@
+import type { KeyObject } from 'node:crypto';
 import type { TokenPair } from '@wimpel/domain/accounts/authSchemas';
 import { idSchema } from '@wimpel/domain/common/schemas';
 import { DAY_MS, HOUR_MS } from '@wimpel/domain/common/time';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { decodeJwt, errors, jwtVerify, SignJWT, type JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/HttpError';
+import { findPeer } from '../nodes/peerQueries';
+import { decodePublicKey } from '../nodes/publicKeys';
 
 export type TokenUse = 'access' | 'refresh';
 
@@ -15,6 +18,8 @@ const claimsSchema = z.object({
   clubId: idSchema,
   /** The user's revocations at sign-in. One more invalidates the token, whatever the nodes' clocks say. */
   revocationCount: z.int(),
+  /** A refresh keeps it, so unpairing a node also invalidates the tokens that were obtained with that node's. */
+  signInNodeId: idSchema,
 });
 
 export type TokenClaims = z.infer<typeof claimsSchema>;
@@ -27,21 +32,43 @@ export function signToken({ node, clock }: ServerContext, claims: TokenClaims, u
     .sign(node.privateKey);
 }
 
-export async function signTokenPair(context: ServerContext, claims: TokenClaims): Promise<TokenPair> {
+export async function signTokenPair(
+  context: ServerContext,
+  user: Omit<TokenClaims, 'signInNodeId'>,
+): Promise<TokenPair> {
+  const claims = { ...user, signInNodeId: context.node.id };
   return {
     accessToken: await signToken(context, claims, 'access'),
     refreshToken: await signToken(context, claims, 'refresh'),
   };
 }
 
-/** Throws 401 unless `token` has a valid signature, the given use and time left. */
-export async function verifyToken({ node, clock }: ServerContext, token: string, use: TokenUse): Promise<TokenClaims> {
+/** Returns the key of `nodeId`. Throws unless that is this node or the one that is paired with it for the club. */
+async function getTrustedKey(context: ServerContext, clubId: string, nodeId: string | undefined): Promise<KeyObject> {
+  if (nodeId === context.node.id) return context.node.publicKey;
+  const peer = await findPeer(context, clubId);
+  if (peer && peer.nodeId === nodeId) return decodePublicKey(peer.publicKey);
+  // The token may well be valid in the cloud, so an on-site node must not sign the device out.
+  const code = context.nodeKind === 'onSite' ? 'wrongNode' : 'unauthorized';
+  throw new HttpError(code, `token is from a node that is not paired for clubId ${clubId}`);
+}
+
+/** Throws unless `token` has the signature of a trusted node, the given use and time left. */
+export async function verifyToken(context: ServerContext, token: string, use: TokenUse): Promise<TokenClaims> {
   try {
-    const options = { algorithms: ['EdDSA'], audience: use, currentDate: new Date(clock.now()) };
-    const { payload } = await jwtVerify(token, node.publicKey, options);
-    return claimsSchema.parse(payload);
+    const claims = claimsSchema.parse(decodeJwt(token));
+    const options = { algorithms: ['EdDSA'], audience: use, currentDate: new Date(context.clock.now()) };
+    const getKey: JWTVerifyGetKey = ({ kid }) => getTrustedKey(context, claims.clubId, kid);
+    const { protectedHeader } = await jwtVerify(token, getKey, options);
+    if (protectedHeader.kid === claims.signInNodeId) return claims;
+
+    if (use === 'refresh') throw new HttpError('unauthorized', 'refresh token is not signed by its signInNodeId');
+    await getTrustedKey(context, claims.clubId, claims.signInNodeId);
+    return claims;
   } catch (error) {
-    if (error instanceof errors.JOSEError) throw new HttpError('unauthorized', `${use} token is invalid or expired`);
+    if (error instanceof errors.JOSEError || error instanceof z.ZodError) {
+      throw new HttpError('unauthorized', `${use} token is invalid or expired`);
+    }
     throw error;
   }
 }

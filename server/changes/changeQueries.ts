@@ -30,3 +30,19 @@ export async function listChangesAfter(
     .execute();
   return first?.id === position.id ? following : null;
 }
+
+export function listFirstChanges({ db, clubId }: ClubScope, limit: number): Promise<ChangeRow[]> {
+  return db.selectFrom('changes').selectAll().where('clubId', '=', clubId).orderBy('version').limit(limit).execute();
+}
+
+/** Counts the changes after `position` that entered at this node. */
+export async function countOwnChangesAfter({ db, clubId }: ClubScope, position: LogPosition | null): Promise<number> {
+  const { changeCount } = await db
+    .selectFrom('changes')
+    .select((builder) => builder.fn.countAll<number>().as('changeCount'))
+    .where('clubId', '=', clubId)
+    .where('version', '>', position?.version ?? 0)
+    .where('sourceNodeId', 'is', null)
+    .executeTakeFirstOrThrow();
+  return changeCount;
+}

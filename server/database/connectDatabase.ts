@@ -1,11 +1,11 @@
 import type { FastifyBaseLogger } from 'fastify';
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
-import { Pool, types } from 'pg';
+import { types, type Pool } from 'pg';
 import { createConnectionError } from './createConnectionError';
+import { createPool } from './createPool';
 import type { Database, Tables } from './tables';
 
 const MAX_CONNECTIONS = 12;
-const CONNECTION_TIMEOUT_MS = 10_000;
 
 // The domain uses ISO strings for times and dates, and no count or version approaches 2^53.
 types.setTypeParser(types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
@@ -22,14 +22,7 @@ export async function connectDatabase(
   databaseUrl: string,
   log: Pick<FastifyBaseLogger, 'warn'>,
 ): Promise<DatabaseConnection> {
-  const pool = new Pool({
-    connectionString: databaseUrl,
-    max: MAX_CONNECTIONS,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
-  // Without these listeners, a PostgreSQL restart would end the process.
-  const logError = (error: Error): void => log.warn(`PostgreSQL connection failed: ${error.message}`);
-  pool.on('error', logError).on('connect', (client) => client.on('error', logError));
+  const pool = createPool(databaseUrl, MAX_CONNECTIONS, log);
 
   await pool.query('select 1').catch((error: unknown) => {
     throw createConnectionError(databaseUrl, error);

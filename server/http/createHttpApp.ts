@@ -4,8 +4,11 @@ import rateLimit from '@fastify/rate-limit';
 import { LIMITS } from '@wimpel/domain/common/limits';
 import {
   fastify,
+  LogController,
   type FastifyBaseLogger,
   type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
   type RawReplyDefaultExpression,
   type RawRequestDefaultExpression,
   type RawServerDefault,
@@ -23,8 +26,40 @@ export type HttpApp = FastifyInstance<
   ZodTypeProvider
 >;
 
-export async function createHttpApp({ logLevel }: ServerDependencies): Promise<HttpApp> {
-  const app = fastify({ logger: { level: logLevel }, bodyLimit: LIMITS.pushBytes });
+/** Devices and nodes call these every few seconds. */
+const POLLED_ROUTES = ['/health', '/sync/pull', '/nodes/exchange'];
+
+/** Logs the route's pattern and never the URL, headers or body, which can hold codes and tokens. */
+async function logResponse(request: FastifyRequest, { statusCode, elapsedTime }: FastifyReply): Promise<void> {
+  const route = request.routeOptions.url ?? 'unknown';
+  const level = statusCode < 400 && POLLED_ROUTES.includes(route) ? 'debug' : 'info';
+  request.log[level](
+    { method: request.method, route, statusCode, clientAddress: request.ip, durationMs: Math.round(elapsedTime) },
+    'request completed',
+  );
+}
+
+/** `close` ends only idle connections. One whose request finishes later would stay open until its keep-alive timeout. */
+function closeConnectionsOnShutdown(app: FastifyInstance): void {
+  let isClosing = false;
+  app.addHook('preClose', async () => {
+    isClosing = true;
+  });
+  app.addHook('onSend', (_request, reply, _payload, done) => {
+    if (isClosing) reply.header('connection', 'close');
+    done();
+  });
+}
+
+export async function createHttpApp({ logLevel, trustedProxies }: ServerDependencies): Promise<HttpApp> {
+  const app = fastify({
+    logger: { level: logLevel },
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy: trustedProxies,
+    bodyLimit: LIMITS.pushBytes,
+  });
+  app.addHook('onResponse', logResponse);
+  closeConnectionsOnShutdown(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);

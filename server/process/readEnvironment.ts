@@ -1,17 +1,45 @@
+import { DEFAULT_NODE_PORT, nodeUrlSchema } from '@wimpel/domain/nodes/addresses';
 import { z } from 'zod';
 import { StartupError } from './StartupError';
 
-const environmentSchema = z.object({
-  DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
-  SERVER_SECRET: z
-    .string({ error: 'must have at least 32 characters; create one with `openssl rand -hex 32`' })
-    .min(32),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
-  MAIL_FROM: z.string({ error: 'must be the sender address of outgoing e-mail' }).includes('@'),
-  HOST: z.string().default('0.0.0.0'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
-});
+const originSchema = z
+  .string()
+  .overwrite((text) => text.trim().toLowerCase().replace(/\/$/, ''))
+  .pipe(nodeUrlSchema);
+
+const proxiesSchema = z
+  .string()
+  .transform((text) => text.split(/[\s,]+/).filter(Boolean))
+  .pipe(z.array(z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'must be an IP address or CIDR range')));
+
+const environmentSchema = z
+  .object({
+    NODE_KIND: z.enum(['cloud', 'on-site']).default('cloud'),
+    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
+    SERVER_SECRET: z
+      .string({ error: 'must have at least 32 characters; create one with `openssl rand -hex 32`' })
+      .min(32),
+    PUBLIC_URL: originSchema.optional(),
+    CLOUD_URL: originSchema.optional(),
+    TRUSTED_PROXIES: proxiesSchema.default([]),
+    SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }).optional(),
+    MAIL_FROM: z.string().includes('@', 'must be the sender address of outgoing e-mail').optional(),
+    HOST: z.string().default('0.0.0.0'),
+    PORT: z.coerce.number().int().min(0).max(65_535).default(DEFAULT_NODE_PORT),
+    LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
+  })
+  .refine((values) => values.NODE_KIND !== 'cloud' || values.PUBLIC_URL, {
+    path: ['PUBLIC_URL'],
+    error: 'is required unless NODE_KIND is on-site',
+  })
+  .refine((values) => values.NODE_KIND !== 'cloud' || values.SMTP_URL, {
+    path: ['SMTP_URL'],
+    error: 'is required unless NODE_KIND is on-site',
+  })
+  .refine((values) => !values.SMTP_URL || values.MAIL_FROM, {
+    path: ['MAIL_FROM'],
+    error: 'is required with SMTP_URL',
+  });
 
 export type Environment = z.infer<typeof environmentSchema>;
 

@@ -1,3 +1,4 @@
+import { canWriteSetting } from '@wimpel/domain/nodes/cloudOnlySettings';
 import type { Setting, SettingOf, SettingType } from '@wimpel/domain/settings/setting';
 import { getNextUpdatedAt, isNewerVersion, type SettingVersion } from '@wimpel/domain/settings/settingVersion';
 import { groupBy, isEqual, omit, uniq } from 'es-toolkit';
@@ -62,9 +63,10 @@ async function storeSettings(write: ClubWrite, settings: Setting[]): Promise<voi
 
 /** Stores local edits, each with a version later than the one that it replaces. */
 export async function saveSettings(write: ClubWrite, drafts: SettingDraft[]): Promise<Setting[]> {
-  const { clock, node } = write.context;
+  const { clock, node, nodeKind } = write.context;
   const stored = await loadStoredSettings(write, drafts);
   const settings = drafts.map((draft) => {
+    if (!canWriteSetting(nodeKind, draft.type)) throw new HttpError('forbidden', `only the cloud writes ${draft.type}`);
     const current = stored.get(formatKey(draft));
     if (current && current.festivalId !== draft.festivalId) {
       throw new HttpError('notFound', `${draft.type} ${draft.id} does not belong to festival ${draft.festivalId}`);

@@ -2,7 +2,7 @@ import type { AdmittedOperation } from '@wimpel/domain/sync/admitOperations';
 import { stampRecords } from '@wimpel/domain/sync/operation';
 import type { OperationResult } from '@wimpel/domain/sync/protocol';
 import { getOrderIds } from '@wimpel/domain/sync/records';
-import { uniq, uniqBy } from 'es-toolkit';
+import { union, uniq, uniqBy } from 'es-toolkit';
 import type { FestivalWrite } from '../changes/runFestivalWrite';
 import { isAnyOf } from '../database/isAnyOf';
 import { upsertRows } from '../database/writeRows';
@@ -33,6 +33,26 @@ async function loadKnownResults(
   return new Map(rows.map((row) => [row.operationId, { ...row, isKnown: true }]));
 }
 
+/** After a failover both nodes have admitted the same operation. It needs a review if either of them flagged it. */
+async function mergeFlags(
+  write: FestivalWrite,
+  operations: AdmittedOperation[],
+  resultsById: Map<string, OperationResult>,
+): Promise<void> {
+  const { db, clubId, festivalId } = write;
+  for (const { id, flags: peerFlags } of operations) {
+    const storedFlags = resultsById.get(id)?.flags ?? [];
+    if (peerFlags.every((flag) => storedFlags.includes(flag))) continue;
+    await db
+      .updateTable('operations')
+      .set({ flags: union(storedFlags, peerFlags) })
+      .where('clubId', '=', clubId)
+      .where('id', '=', id)
+      .execute();
+    write.logChange({ festivalId, entityType: 'operation', entityId: id, orderIds: [] });
+  }
+}
+
 /** Merges operations of one festival by id. Pushes, replication and the node's own writes all end here. */
 export async function bookOperations(write: FestivalWrite, operations: AdmittedOperation[]): Promise<BookingOutcome> {
   const { db, clubId, festivalId } = write;
@@ -59,6 +79,7 @@ export async function bookOperations(write: FestivalWrite, operations: AdmittedO
     });
     resultsById.set(id, { operationId: id, isKnown: false, refusal, flags });
   }
+  if (write.sourceNodeId !== null) await mergeFlags(write, operations, resultsById);
   await bookRecords(
     write,
     newOperations.flatMap((operation) => stampRecords(operation, operation.registerId, operation.receivedAt)),

@@ -49,7 +49,7 @@ export async function pullChanges(
   member: Member,
   { since, registerId }: PullQuery,
   nowMs: number,
-): Promise<PullResponse> {
+): Promise<Omit<PullResponse, 'nodes'>> {
   const cursor = since ? decodeCursor(since) : null;
   if (cursor && !isEqual(cursor.roles, member.roles)) throw createUnknownCursorError();
   const page = cursor && !cursor.snapshot ? await pullLog(member, cursor) : await pullSnapshot(member, cursor, nowMs);

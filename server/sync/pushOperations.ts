@@ -4,6 +4,8 @@ import { admitOperations } from '@wimpel/domain/sync/admitOperations';
 import { EMPTY_ACKNOWLEDGEMENT, type PushRequest, type PushResponse } from '@wimpel/domain/sync/protocol';
 import { listUserAccess } from '../accounts/accountQueries';
 import type { Member } from '../accounts/authentication';
+import type { ServerContext } from '../context';
+import { deferUnknownRoles } from '../nodes/replicationLag';
 import type { BookingQueue } from './createBookingQueue';
 import { getAcknowledgement } from './registerQueries';
 
@@ -16,21 +18,25 @@ async function loadAuthorGrants(uploader: Member, push: PushRequest): Promise<Ma
 }
 
 export async function pushOperations(
+  context: ServerContext,
   enqueueBooking: BookingQueue,
   uploader: Member,
   push: PushRequest,
-  nowMs: number,
 ): Promise<PushResponse> {
   if (push.operations.length === 0)
     return { acknowledged: await getAcknowledgement(uploader, push.registerId), results: [] };
 
   const grantsByAuthor = await loadAuthorGrants(uploader, push);
+  const getGrants = (userId: string): GrantScope[] => grantsByAuthor.get(userId) ?? [];
   const operations = admitOperations(push, {
     festival: uploader.festival,
     uploadedBy: uploader.userId,
-    getGrants: (userId) => grantsByAuthor.get(userId) ?? [],
-    nowMs,
+    getGrants,
+    nowMs: context.clock.now(),
   });
+  if (operations.some((operation) => operation.refusal?.code === 'forbidden')) {
+    await deferUnknownRoles(context, uploader.clubId, push, getGrants);
+  }
   const { resultsById, acknowledgements } = await enqueueBooking(uploader, operations);
   return {
     acknowledged: acknowledgements.get(push.registerId) ?? EMPTY_ACKNOWLEDGEMENT,

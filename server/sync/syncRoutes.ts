@@ -1,7 +1,8 @@
-import { getPushStatus, pullQuerySchema, pushRequestSchema } from '@wimpel/domain/sync/protocol';
+import { getPushStatus, pullQuerySchema, pushRequestSchema, type PullResponse } from '@wimpel/domain/sync/protocol';
 import type { ServerContext } from '../context';
 import { getMember } from '../http/access';
 import type { HttpApp } from '../http/createHttpApp';
+import { listClubNodes } from '../nodes/peerQueries';
 import { createBookingQueue } from './createBookingQueue';
 import { pullChanges } from './pullChanges';
 import { pushOperations } from './pushOperations';
@@ -12,14 +13,19 @@ export function registerSyncRoutes(app: HttpApp, context: ServerContext): void {
   const enqueueBooking = createBookingQueue(context);
 
   app.post('/sync/push', { config, schema: { body: pushRequestSchema } }, async (request, reply) => {
-    const response = await pushOperations(enqueueBooking, getMember(request), request.body, context.clock.now());
+    const response = await pushOperations(context, enqueueBooking, getMember(request), request.body);
     return reply.status(getPushStatus(response.results)).send(response);
   });
 
-  app.get('/sync/pull', { config, schema: { querystring: pullQuerySchema } }, async (request) => {
-    const member = getMember(request);
-    const nowMs = context.clock.now();
-    if (request.query.deviceId) await recordDeviceContact(member, request.query.deviceId, nowMs);
-    return pullChanges(member, request.query, nowMs);
-  });
+  app.get(
+    '/sync/pull',
+    { config: { ...config, defersUnknownMembers: true }, schema: { querystring: pullQuerySchema } },
+    async (request): Promise<PullResponse> => {
+      const member = getMember(request);
+      const nowMs = context.clock.now();
+      if (request.query.deviceId) await recordDeviceContact(member, request.query.deviceId, nowMs);
+      const changes = await pullChanges(member, request.query, nowMs);
+      return { ...changes, nodes: await listClubNodes(context, member.clubId) };
+    },
+  );
 }

@@ -1,0 +1,33 @@
+import { omit, pickBy, mapValues } from 'es-toolkit';
+import { backUpDatabase } from './databaseBackup';
+
+/** The tables of a club that differ between its nodes by design. All others must agree. */
+const NODE_LOCAL_TABLES = [
+  'changes',
+  'club_versions',
+  'cloud_link',
+  'device_contacts',
+  'node_identity',
+  'pairing_codes',
+  'peer_states',
+  'reset_codes',
+];
+
+/** An operation that reached both nodes directly has an arrival time on each. */
+function serializeRow(row) {
+  return JSON.stringify(row, (key, value) => {
+    if (key === 'received_at' || key === 'receivedAt') return undefined;
+    return key === 'flags' ? value.toSorted() : value;
+  });
+}
+
+/** Returns the content that two nodes with one club must have in common, in a comparable form. */
+export function getReplicatedData(backup) {
+  const tables = pickBy(omit(backup, NODE_LOCAL_TABLES), (rows) => rows.length > 0);
+  return mapValues(tables, (rows) => rows.map(serializeRow).sort());
+}
+
+export async function readReplicatedData(node, clubId) {
+  const backup = await backUpDatabase(node);
+  return getReplicatedData(mapValues(backup, (rows) => rows.filter((row) => row.club_id === clubId)));
+}
