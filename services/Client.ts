@@ -1,6 +1,8 @@
 import { ApiClient } from '@/services/api/ApiClient';
 import { FestivalApi } from '@/services/api/FestivalApi';
 import { TokenStore } from '@/services/api/TokenStore';
+import { NodeDirectory } from '@/services/nodes/NodeDirectory';
+import { NodeSelector } from '@/services/nodes/NodeSelector';
 import { SessionService } from '@/services/session/SessionService';
 import type { MemberIdentity } from '@/services/sync/buildFestivalView';
 import { FestivalReplica } from '@/services/sync/FestivalReplica';
@@ -22,6 +24,8 @@ export interface FestivalServices {
 /** The services of one device, wired together. */
 export class Client {
   readonly tokenStore: TokenStore;
+  readonly nodes: NodeDirectory;
+  readonly nodeSelector: NodeSelector;
   readonly api: ApiClient;
   readonly session: SessionService;
   readonly clock: NodeClock;
@@ -33,7 +37,11 @@ export class Client {
     deviceId: string,
   ) {
     this.tokenStore = new TokenStore(adapters.secureStorage);
-    this.api = new ApiClient(adapters, this.tokenStore, () => this.session.end({ wasRevoked: true }));
+    this.nodes = new NodeDirectory(adapters.storage);
+    this.nodeSelector = new NodeSelector(adapters, this.nodes);
+    this.api = new ApiClient(adapters, this.nodeSelector, this.tokenStore, () =>
+      this.session.end({ wasRevoked: true }),
+    );
     this.session = new SessionService(adapters.storage, this.tokenStore, this.api);
     this.clock = new NodeClock(adapters.clock, adapters.storage);
     this.registers = new RegisterDirectory(adapters, this.clock, deviceId);
@@ -43,7 +51,7 @@ export class Client {
   /** Reads storage only, so it works without a server. */
   static async load(adapters: CoreAdapters): Promise<Client> {
     const client = new Client(adapters, await loadDeviceId(adapters));
-    await Promise.all([client.session.load(), client.clock.load()]);
+    await Promise.all([client.session.load(), client.clock.load(), client.nodes.load()]);
     await client.registers.load();
     return client;
   }

@@ -12,12 +12,15 @@ export interface ApiRequest {
   timeoutMs?: number;
   /** Statuses outside 2xx whose body is a regular response. */
   acceptedStatuses?: number[];
+  /** The request may be sent again to the other node after a failure. The default is true for GET only. */
+  isRepeatable?: boolean;
 }
 
 export interface RequestTarget {
   fetch: CoreAdapters['fetch'];
   serverUrl: string;
   accessToken?: string;
+  signal?: AbortSignal;
 }
 
 interface JsonResponse {
@@ -37,14 +40,20 @@ function isErrorBody(body: unknown): body is ApiErrorBody {
 }
 
 /** The timeout covers reading the body. A body that is not JSON, such as a captive portal's page, is a failure. */
-async function fetchJson({ fetch, serverUrl, accessToken }: RequestTarget, request: ApiRequest): Promise<JsonResponse> {
+async function fetchJson(
+  { fetch, serverUrl, accessToken, signal }: RequestTarget,
+  request: ApiRequest,
+): Promise<JsonResponse> {
   const { method, path, body, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
   const headers: Record<string, string> = {};
   if (accessToken) headers.authorization = `Bearer ${accessToken}`;
   if (body !== undefined) headers['content-type'] = 'application/json';
 
   const controller = new AbortController();
-  const timer = setTimeout(() => controller.abort(), timeoutMs);
+  const abortRequest = (): void => controller.abort();
+  const timer = setTimeout(abortRequest, timeoutMs);
+  if (signal?.aborted) abortRequest();
+  signal?.addEventListener('abort', abortRequest);
   try {
     const response = await fetch(buildUrl(serverUrl, request), {
       method,
@@ -57,6 +66,7 @@ async function fetchJson({ fetch, serverUrl, accessToken }: RequestTarget, reque
     throw new ConnectionError(`${method} ${path} received no JSON response`, { cause });
   } finally {
     clearTimeout(timer);
+    signal?.removeEventListener('abort', abortRequest);
   }
 }
 

@@ -7,6 +7,8 @@ import type { ApiClient } from '@/services/api/ApiClient';
 import { isApiError } from '@/services/api/errors';
 import { FestivalApi } from '@/services/api/FestivalApi';
 import { pullChanges, saveServingFilter } from '@/services/api/syncApi';
+import type { NodeDirectory } from '@/services/nodes/NodeDirectory';
+import type { NodeSelector } from '@/services/nodes/NodeSelector';
 import { StorageError } from '@/services/storage/StorageError';
 import type { ConnectionStatus } from '@/types/festivalView';
 import type { FestivalReplica } from './FestivalReplica';
@@ -18,6 +20,8 @@ interface SyncServices {
   api: ApiClient;
   uploader: Uploader;
   clock: NodeClock;
+  nodes: NodeDirectory;
+  nodeSelector: NodeSelector;
 }
 
 function getFailureStatus(error: unknown): ConnectionStatus {
@@ -28,8 +32,9 @@ function getFailureStatus(error: unknown): ConnectionStatus {
 /** Exchanges a replica's data with the node. It has no timers: `SyncScheduler` decides when. */
 export class FestivalSync {
   private readonly mutex = new Mutex();
-  /** After a start or a failure, the node that answers may hold less than the last one acknowledged. */
+  /** After a start, a failure or a switch, the node that answers may hold less than the last one acknowledged. */
   private wasInterrupted = true;
+  private lastSwitchCount = 0;
 
   constructor(
     private readonly replica: FestivalReplica,
@@ -40,7 +45,9 @@ export class FestivalSync {
   synchronize(): Promise<void> {
     return this.mutex.runExclusive(async () => {
       try {
-        await this.push(this.wasInterrupted);
+        const { switchCount } = this.services.nodeSelector;
+        await this.push(this.wasInterrupted || switchCount !== this.lastSwitchCount);
+        this.lastSwitchCount = switchCount;
         await this.pull();
         this.pruneOrders();
         await this.replica.cache.save();
@@ -77,9 +84,14 @@ export class FestivalSync {
 
     const unsentFilter = findUnsentFilter(replica);
     if (!unsentFilter) return;
-    replica.mergeSettings([
-      await saveServingFilter(new FestivalApi(services.api, replica.identity.festivalId), unsentFilter),
-    ]);
+    try {
+      replica.mergeSettings([
+        await saveServingFilter(new FestivalApi(services.api, replica.identity.festivalId), unsentFilter),
+      ]);
+    } catch (error) {
+      // Only the pull can tell a lost membership from one that has not reached this node.
+      if (!isApiError(error, 'forbidden', 'notFound')) throw error;
+    }
   }
 
   private async pull(): Promise<void> {
@@ -126,13 +138,14 @@ export class FestivalSync {
   }
 
   private async pullPage(since: string | undefined): Promise<PullResponse> {
-    const { api, clock } = this.services;
+    const { api, clock, nodes } = this.services;
     const register = this.replica.registers.getActiveRegister(this.replica.identity);
     const { festivalId, registerId, deviceId } = register.identity;
     const sentAtMs = clock.now();
-    const page = await pullChanges(api, { festivalId, registerId, deviceId, since });
+    const { body: page, serverUrl } = await pullChanges(api, { festivalId, registerId, deviceId, since });
     await clock.adjust(page.nodeTime, sentAtMs);
     await register.applyAcknowledgement(page.acknowledged);
+    await nodes.applyReport(page.nodes, serverUrl);
     return page;
   }
 

@@ -1,15 +1,18 @@
 import type { FestivalEvent } from '@wimpel/domain/sync/events';
 import { ApiError, ConnectionError } from '@/services/api/errors';
 import type { TokenStore } from '@/services/api/TokenStore';
+import type { NodeSelector } from '@/services/nodes/NodeSelector';
 import type { CoreAdapters, RealtimeConnection } from '@/types/adapters';
 import type { FestivalReplica } from './FestivalReplica';
 import type { FestivalSync } from './FestivalSync';
 
 const POLL_INTERVAL_MS = 3000;
+const MONITOR_INTERVAL_MS = 1000;
 const SLOW_THRESHOLD_MS = 1500;
 
 interface SchedulerServices {
-  adapters: Pick<CoreAdapters, 'connectRealtime' | 'serverUrl'>;
+  adapters: Pick<CoreAdapters, 'connectRealtime'>;
+  nodeSelector: NodeSelector;
   tokenStore: TokenStore;
 }
 
@@ -17,6 +20,7 @@ interface SchedulerServices {
 export class SyncScheduler {
   private realtime: RealtimeConnection | null = null;
   private pollTimer: ReturnType<typeof setTimeout> | undefined;
+  private stopMonitoring: (() => void) | null = null;
   private isSyncing = false;
   private isSyncRequested = false;
 
@@ -27,20 +31,14 @@ export class SyncScheduler {
   ) {}
 
   start(): void {
-    const { adapters, tokenStore } = this.services;
-    this.realtime = adapters.connectRealtime({
-      serverUrl: adapters.serverUrl,
-      festivalId: this.replica.identity.festivalId,
-      getAccessToken: async () => (await tokenStore.getTokens()).accessToken,
-      onConnectionChange: () => this.requestSync(),
-      onEvent: (event) => this.handleEvent(event),
-    });
-    this.requestSync();
+    this.stopMonitoring = this.monitorNodes();
+    this.connectToActiveNode();
   }
 
   stop(): void {
     const { realtime } = this;
     this.realtime = null;
+    this.stopMonitoring?.();
     realtime?.close();
     clearTimeout(this.pollTimer);
   }
@@ -49,6 +47,44 @@ export class SyncScheduler {
   requestSync(): void {
     this.isSyncRequested = true;
     if (this.realtime && !this.isSyncing) void this.runRequestedSyncs();
+  }
+
+  private connectToActiveNode(): void {
+    const { adapters, tokenStore, nodeSelector } = this.services;
+    const serverUrl = nodeSelector.activeUrl;
+    this.realtime?.close();
+    this.realtime = adapters.connectRealtime({
+      serverUrl,
+      festivalId: this.replica.identity.festivalId,
+      // The socket reconnects by itself, possibly to another computer that now has this address.
+      async getAccessToken() {
+        const target = await nodeSelector.selectTarget();
+        if (target.serverUrl !== serverUrl) throw new ConnectionError(`${serverUrl} is not the active node`);
+        return (await tokenStore.getTokens()).accessToken;
+      },
+      onConnectionChange: () => this.requestSync(),
+      onEvent: (event) => this.handleEvent(event),
+    });
+    this.requestSync();
+  }
+
+  /** Follows the active node until the returned function is called. */
+  private monitorNodes(): () => void {
+    const { nodeSelector } = this.services;
+    let connectedUrl = nodeSelector.activeUrl;
+    let runningCheck: Promise<void> | null = null;
+    const timer = setInterval(() => {
+      runningCheck ??= nodeSelector.monitorOnSiteNode().finally(() => (runningCheck = null));
+    }, MONITOR_INTERVAL_MS);
+    const unsubscribe = nodeSelector.subscribe(() => {
+      if (nodeSelector.activeUrl === connectedUrl) return;
+      connectedUrl = nodeSelector.activeUrl;
+      this.connectToActiveNode();
+    });
+    return () => {
+      clearInterval(timer);
+      unsubscribe();
+    };
   }
 
   private handleEvent(event: FestivalEvent): void {

@@ -1,9 +1,12 @@
+import type { Operation } from '@wimpel/domain/sync/operation';
+import type { PushResponse } from '@wimpel/domain/sync/protocol';
 import { Mutex } from 'async-mutex';
 import type { ApiClient } from '@/services/api/ApiClient';
 import { isApiError } from '@/services/api/errors';
 import { pushOperations } from '@/services/api/syncApi';
 import type { Register } from './Register';
 import type { RegisterDirectory } from './RegisterDirectory';
+import { takeBatch } from './takeBatch';
 
 export interface UploadOptions {
   /** Also asks the node what it holds of registers that seem uploaded, because it may be another or a restored one. */
@@ -25,9 +28,9 @@ export class Uploader {
       for (const register of this.registers.listClubRegisters(clubId)) {
         const needsVerification = verifiesUploaded && register.log.lastSequence > 0;
         if (register.isUploaded && !needsVerification) continue;
-        // A node's acknowledgement says nothing about a retired register, so verifying means uploading it again.
-        if (register.isUploaded && register.status.isRetired) await register.retire();
+
         try {
+          if (needsVerification && register.status.isRetired) await this.resendRetiredRegister(register);
           await this.uploadRegister(register, onProgress);
         } catch (error) {
           // The user is no member of this register's festival. Its queue waits for someone who is.
@@ -37,11 +40,28 @@ export class Uploader {
     });
   }
 
+  private pushBatch({ identity }: Register, operations: Operation[]): Promise<PushResponse> {
+    const { festivalId, registerId, deviceId } = identity;
+    return pushOperations(this.api, { festivalId, registerId, deviceId, operations });
+  }
+
+  /**
+   * A node's acknowledgement may count a clone's operations, so verifying a retired register means sending it
+   * again. Its status stays as it is: back in the queue, its old orders would show as unpaid.
+   */
+  private async resendRetiredRegister(register: Register): Promise<void> {
+    let sequence = 0;
+    while (sequence < register.status.acknowledgedSequence) {
+      const operations = takeBatch(await register.log.readAfter(sequence));
+      await this.pushBatch(register, operations);
+      sequence = operations.at(-1)?.sequence ?? Infinity;
+    }
+  }
+
   private async uploadRegister(register: Register, onProgress?: () => void): Promise<void> {
-    const { festivalId, registerId, deviceId } = register.identity;
     let operations = await register.readNextBatch();
     do {
-      const response = await pushOperations(this.api, { festivalId, registerId, deviceId, operations });
+      const response = await this.pushBatch(register, operations);
       await register.applyPushResponse(operations, response);
       onProgress?.();
       operations = await register.readNextBatch();

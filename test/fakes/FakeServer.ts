@@ -49,7 +49,7 @@ export class FakeServer {
     );
 
   handleRequest(route, input, token) {
-    if (route === 'GET /health') return { status: 'ok', nodeId: this.nodeId };
+    if (route === 'GET /health') return { status: 'ok', nodeId: this.nodeId, kind: 'cloud' };
     if (route === 'POST /auth/register') return this.registerClub(parseInput(registerRequestSchema, input));
     if (route === 'POST /auth/login') {
       const { email, password } = parseInput(loginRequestSchema, input);
@@ -76,7 +76,10 @@ export class FakeServer {
       return club.saveSetting({ ...FESTIVAL_DEFAULTS, ...fields, type: 'festival', id, festivalId: id });
     }
     if (route === 'POST /sync/push') return club.push(parseInput(pushRequestSchema, input));
-    if (route === 'GET /sync/pull') return club.pull(parseInput(pullQuerySchema, input));
+    if (route === 'GET /sync/pull') {
+      const nodes = [{ nodeId: this.nodeId, kind: 'cloud', url: this.url }];
+      return { ...club.pull(parseInput(pullQuerySchema, input)), nodes };
+    }
 
     const [, festivalId, collection, id] = /^PUT \/festivals\/([^/]+)\/([^/]+)\/?(.*)$/.exec(route) ?? [];
     if (!club.hasFestival(festivalId)) throw new FakeHttpError('notFound');
