@@ -8,6 +8,7 @@ import { EmailField } from '@/components/ui/form/EmailField';
 import { useAuthActions } from '@/hooks/auth/useAuthActions';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { getErrorCode } from '@/utils/getErrorMessage';
 import { AuthLayout } from './AuthLayout';
 
 export function ForgotPasswordScreen(): ReactElement {
@@ -18,8 +19,14 @@ export function ForgotPasswordScreen(): ReactElement {
     schema: forgotRequestSchema,
     defaultValues: { email, language: useLanguage() },
     async onSubmit(request) {
-      await requestResetCode(request);
-      router.navigate({ pathname: '/auth/reset-password', params: { email: request.email } });
+      let codeSource = 'mail';
+      try {
+        await requestResetCode(request);
+      } catch (error) {
+        if (getErrorCode(error) !== 'mailUnavailable') throw error;
+        codeSource = 'operator';
+      }
+      router.navigate({ pathname: '/auth/reset-password', params: { email: request.email, codeSource } });
     },
   });
 

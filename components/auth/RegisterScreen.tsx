@@ -2,6 +2,7 @@ import { registerRequestSchema } from '@wimpel/domain/accounts/authSchemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConnectButton } from '@/components/nodes/ConnectButton';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { EmailField } from '@/components/ui/form/EmailField';
@@ -52,6 +53,7 @@ export function RegisterScreen(): ReactElement {
       />
       <ErrorNotice error={form.submitError} />
       <Button label={t('auth.register')} isLoading={form.isSubmitting} onPress={form.submit} />
+      <ConnectButton />
     </AuthLayout>
   );
 }

@@ -14,7 +14,7 @@ import { AuthLayout } from './AuthLayout';
 
 export function ResetPasswordScreen(): ReactElement {
   const { t } = useTranslation();
-  const { email = '' } = useLocalSearchParams<{ email?: string }>();
+  const { email = '', codeSource } = useLocalSearchParams<{ email?: string; codeSource?: string }>();
   const { resetPassword } = useAuthActions();
   const form = useSchemaForm({
     schema: resetRequestSchema,
@@ -25,7 +25,7 @@ export function ResetPasswordScreen(): ReactElement {
   return (
     <AuthLayout
       title={t('auth.resetTitle')}
-      description={t('auth.resetDescription')}
+      description={t(codeSource === 'operator' ? 'nodes.resetDescription' : 'auth.resetDescription')}
       footerText={t('auth.noCode')}
       footerLink={{ label: t('auth.requestAgain'), onPress: goBack }}
     >

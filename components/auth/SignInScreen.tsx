@@ -2,6 +2,7 @@ import { loginRequestSchema } from '@wimpel/domain/accounts/authSchemas';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConnectButton } from '@/components/nodes/ConnectButton';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { EmailField } from '@/components/ui/form/EmailField';
@@ -51,6 +52,7 @@ export function SignInScreen(): ReactElement {
       />
       <ErrorNotice error={form.submitError} />
       <Button label={t('auth.signIn')} isLoading={form.isSubmitting} onPress={form.submit} />
+      <ConnectButton />
     </AuthLayout>
   );
 }

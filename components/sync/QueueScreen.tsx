@@ -3,18 +3,21 @@ import type { Operation, Refusal } from '@wimpel/domain/sync/operation';
 import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { NetworkHelp } from '@/components/nodes/NetworkHelp';
 import { goBack } from '@/components/shell/goBack';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyCard } from '@/components/ui/EmptyState';
 import { IconCircle } from '@/components/ui/IconCircle';
+import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { SectionListBody } from '@/components/ui/SectionListBody';
 import { useFestivalContext } from '@/contexts/FestivalContext';
 import { useClub, useFestivalView } from '@/hooks/festival/useFestivalView';
+import { useOnSiteNode } from '@/hooks/nodes/useNodes';
 import { useAction } from '@/hooks/useAction';
 import { useFormatMoney } from '@/hooks/useLanguage';
 import { describeOperation } from './describeOperation';
@@ -56,6 +59,7 @@ export function QueueScreen(): ReactElement {
   const { t } = useTranslation();
   const { scheduler } = useFestivalContext();
   const { queue, refusals, connection } = useFestivalView((view) => view);
+  const onSiteNode = useOnSiteNode();
   const isEmpty = queue.length === 0 && refusals.length === 0;
 
   return (
@@ -77,9 +81,12 @@ export function QueueScreen(): ReactElement {
           )
         }
         listEnd={
-          isEmpty && (
-            <EmptyCard icon="checkmark-done" tone="green" title={t('sync.allSent')} message={t('sync.allSentHint')} />
-          )
+          <Column gap="md">
+            {isEmpty && (
+              <EmptyCard icon="checkmark-done" tone="green" title={t('sync.allSent')} message={t('sync.allSentHint')} />
+            )}
+            {connection === 'offline' && onSiteNode && <NetworkHelp offersRescan />}
+          </Column>
         }
         footer={
           connection !== 'online' && (
