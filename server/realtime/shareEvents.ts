@@ -22,7 +22,11 @@ function releaseEndedClients(pool: Pool): void {
 /** Resolves once the adapter has run `LISTEN` on its connection. Closed before that, it would never release it. */
 function waitUntilListening(pool: Pool): Promise<void> {
   return new Promise((resolve) => {
-    pool.once('connect', (client) => client.once('drain', () => setImmediate(resolve)).once('end', resolve));
+    pool.on('connect', (client) => {
+      client.once('drain', () => {
+        if (client.listenerCount('notification') > 0) setImmediate(resolve);
+      });
+    });
   });
 }
 
