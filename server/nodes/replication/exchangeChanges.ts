@@ -1,5 +1,5 @@
-import { exchangeMessageSchema, type ExchangeMessage } from '@wimpel/domain/nodes/replication';
-import { isEqual } from 'es-toolkit';
+import { exchangeMessageSchema, type ChangePage, type ExchangeMessage } from '@wimpel/domain/nodes/replication';
+import { isEqual, keyBy } from 'es-toolkit';
 import type { ServerContext } from '../../context';
 import { HttpError } from '../../http/HttpError';
 import { signNodeToken } from '../nodeTokens';
@@ -7,6 +7,15 @@ import { findCloudLink, findPeerState, type Peer } from '../peerQueries';
 import { postToCloud } from '../postToCloud';
 import type { CloudLink } from '../tables';
 import { buildMessage, mergeMessage, recordExchange } from './exchangeMessages';
+
+/** The peer certainly holds what it sent in this very request, so sending it back would only double the traffic. */
+function omitEchoedOperations(page: ChangePage, peerPage: ChangePage): ChangePage {
+  const peerOperations = keyBy(peerPage.operations, (operation) => operation.id);
+  return {
+    ...page,
+    operations: page.operations.filter((operation) => !isEqual(operation, peerOperations[operation.id])),
+  };
+}
 
 /** The cloud's half of an exchange. */
 export async function answerExchange(
@@ -17,7 +26,7 @@ export async function answerExchange(
   await mergeMessage(context, peer, incoming);
   const outgoing = await buildMessage(context, peer, incoming.received);
   await recordExchange(context, peer, { incoming, outgoing });
-  return outgoing;
+  return { ...outgoing, page: omitEchoedOperations(outgoing.page, incoming.page) };
 }
 
 async function sendMessage(
