@@ -8,9 +8,10 @@ export class SimulatedDisk extends Map {
   /** `{ writeCount, isWritePersisted }`: the write at which the app dies, and whether it still reaches the disk. */
   plannedCrash = null;
   hasCrashed = false;
+  lastKey = '';
 
   set(key, value) {
-    this.applyWrite(() => {
+    this.applyWrite(key, () => {
       super.set(key, value);
       if (!key.includes('/entry/')) return;
       const { operation } = JSON.parse(value);
@@ -19,12 +20,15 @@ export class SimulatedDisk extends Map {
   }
 
   delete(key) {
-    this.applyWrite(() => super.delete(key));
+    this.applyWrite(key, () => super.delete(key));
   }
 
-  applyWrite(write) {
+  applyWrite(key, write) {
     if (this.hasCrashed) throw new SimulatedFault('app is not running');
-    if (this.plannedCrash) this.plannedCrash.writeCount -= 1;
+    // The number of settings buckets depends on ids that the seed does not control, so a run of them counts once.
+    const isFurtherBucket = [this.lastKey, key].every((written) => written.includes('/settings/'));
+    this.lastKey = key;
+    if (this.plannedCrash && !isFurtherBucket) this.plannedCrash.writeCount -= 1;
     if (this.plannedCrash?.writeCount !== 0) return write();
 
     if (this.plannedCrash.isWritePersisted) write();

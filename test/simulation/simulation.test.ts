@@ -14,12 +14,13 @@ afterEach(() => {
   vi.resetAllMocks();
 });
 
-/** Makes the servers book a repeated push a second time, under new ids. */
+/** Makes the servers book a repeated payment a second time, under new ids. */
 function breakDeduplication() {
   const bookOnce = bookOperations.getMockImplementation();
   bookOperations.mockImplementation(async (write, operations) => {
     const outcome = await bookOnce(write, operations);
-    const repeated = operations.filter(({ id }) => write.sourceNodeId === null && outcome.resultsById.get(id).isKnown);
+    const payments = operations.filter(({ records }) => records.some(({ type }) => type === 'receipt'));
+    const repeated = payments.filter(({ id }) => write.sourceNodeId === null && outcome.resultsById.get(id).isKnown);
     const assignNewId = (item) => ({ ...item, id: randomUUID() });
     await bookOnce(
       write,
