@@ -6,11 +6,13 @@ import type { HttpApp } from './http/createHttpApp';
 import type { Job } from './jobs/defineJob';
 import { registerMenuRoutes } from './menu/menuRoutes';
 import { registerHealthRoute } from './nodes/healthRoute';
+import { registerNodeRoutes } from './nodes/nodeRoutes';
 import { registerServingRoutes } from './serving/servingRoutes';
 import { registerSyncRoutes } from './sync/syncRoutes';
 
 export const ROUTE_REGISTRARS: ((app: HttpApp, context: ServerContext) => void)[] = [
   registerHealthRoute,
+  registerNodeRoutes,
   registerAuthRoutes,
   registerFestivalRoutes,
   registerMenuRoutes,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArticlesAdminRow, CategoriesAdminRow } from '@/components/menu/MenuAdminRows';
+import { ConnectionAdminRow } from '@/components/nodes/ConnectionAdminRow';
 import { ListCard } from '@/components/ui/Card';
 import { Section } from '@/components/ui/Section';
 
@@ -12,6 +13,11 @@ export function AdminSections(): ReactElement {
         <ListCard>
           <ArticlesAdminRow />
           <CategoriesAdminRow />
+        </ListCard>
+      </Section>
+      <Section title={t('nodes.equipment')}>
+        <ListCard>
+          <ConnectionAdminRow />
         </ListCard>
       </Section>
     </>

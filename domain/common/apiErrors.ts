@@ -2,19 +2,27 @@
 export const API_ERROR_STATUS = {
   invalidInput: 400,
   invalidResetCode: 400,
+  invalidPairingCode: 400,
   invalidCredentials: 401,
   unauthorized: 401,
   forbidden: 403,
   moduleDisabled: 403,
   wrongPassword: 403,
+  nodeUnpaired: 403,
   notFound: 404,
   emailTaken: 409,
   editConflict: 409,
+  nodeHasClub: 409,
+  clubExists: 409,
   unknownCursor: 410,
   payloadTooLarge: 413,
+  wrongNode: 421,
+  addressNotAllowed: 422,
   tooManyArticles: 422,
   rateLimited: 429,
   internal: 500,
+  mailUnavailable: 501,
+  notReplicated: 503,
 } as const;
 
 export type ApiErrorCode = keyof typeof API_ERROR_STATUS;

@@ -8,6 +8,7 @@ import {
 } from '../accounts/accountSettings';
 import { festivalSchema } from '../festivals/festival';
 import { articleSchema, categorySchema, clusterSchema, soldOutFlagSchema } from '../menu/menuSettings';
+import { nodePairingSchema } from '../nodes/pairing';
 import { servingFilterSchema } from '../serving/servingFilter';
 
 export const settingSchema = z.discriminatedUnion('type', [
@@ -22,6 +23,7 @@ export const settingSchema = z.discriminatedUnion('type', [
   articleSchema,
   soldOutFlagSchema,
   servingFilterSchema,
+  nodePairingSchema,
 ]);
 
 export type Setting = z.infer<typeof settingSchema>;

@@ -19,6 +19,7 @@ const AUDIENCE_BY_TYPE: Record<SettingType, Permission | 'owner' | 'none'> = {
   article: 'viewFestival',
   soldOutFlag: 'viewFestival',
   servingFilter: 'owner',
+  nodePairing: 'none',
 };
 
 export const DEVICE_SETTING_TYPES: SettingType[] = SETTING_TYPES.filter((type) => AUDIENCE_BY_TYPE[type] !== 'none');

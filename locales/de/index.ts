@@ -7,6 +7,7 @@ export { counter } from './counter';
 export { errors } from './errors';
 export { festivals } from './festivals';
 export { menu } from './menu';
+export { nodes } from './nodes';
 export { ordering } from './ordering';
 export { payment } from './payment';
 export { receipts } from './receipts';

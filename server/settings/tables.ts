@@ -12,6 +12,7 @@ export const TABLE_BY_SETTING_TYPE = {
   article: 'articles',
   soldOutFlag: 'soldOutFlags',
   servingFilter: 'servingFilters',
+  nodePairing: 'nodePairings',
 } as const satisfies Record<SettingType, string>;
 
 /** Each setting type has a table with one column per field. */

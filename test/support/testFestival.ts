@@ -28,6 +28,11 @@ export async function createTestFestival(server, { menu = TEST_MENU, ...festival
     { name: 'Sommerfest', startDate: today, endDate: today, status: 'active', ...festivalFields },
     menu,
   );
+  return bindTestFestival(server, seeded, accounts);
+}
+
+/** Returns the helpers for a festival that `server` already holds. */
+export function bindTestFestival(server, seeded, accounts) {
   const getTokens = (role) => issueTokens(server.context, { clubId: seeded.clubId, userId: seeded.userIds[role] });
 
   return {
