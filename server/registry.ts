@@ -11,6 +11,7 @@ import { registerMenuRoutes } from './menu/menuRoutes';
 import { registerHealthRoute } from './nodes/healthRoute';
 import { registerDeletionPageRoutes } from './profile/deletionPageRoutes';
 import { registerProfileRoutes } from './profile/profileRoutes';
+import { registerNodeRoutes } from './nodes/nodeRoutes';
 import { registerServingRoutes } from './serving/servingRoutes';
 import { registerCashRoutes } from './shifts/cashRoutes';
 import { registerStockRoutes } from './stock/stockRoutes';
@@ -23,6 +24,7 @@ import { registerVoucherRoutes } from './vouchers/voucherRoutes';
 
 export const ROUTE_REGISTRARS: ((app: HttpApp, context: ServerContext) => void)[] = [
   registerHealthRoute,
+  registerNodeRoutes,
   registerAuthRoutes,
   registerClubRoutes,
   registerProfileRoutes,

@@ -4,6 +4,7 @@ import { AllergensAdminRow } from '@/components/allergens/AllergensAdminRow';
 import { ExpensesAdminRow } from '@/components/expenses/ExpensesAdminRow';
 import { DetailsAdminRow, ModulesAdminRow, StatusAdminRow } from '@/components/festivals/FestivalAdminRows';
 import { ArchiveAdminRow, ArticlesAdminRow, CategoriesAdminRow } from '@/components/menu/MenuAdminRows';
+import { ConnectionAdminRow } from '@/components/nodes/ConnectionAdminRow';
 import { OwnConsumptionAdminRow, RecipesAdminRow, StockAdminRow } from '@/components/stock/StockAdminRows';
 import { TeamAdminRow } from '@/components/team/TeamAdminRow';
 import { VouchersAdminRow } from '@/components/vouchers/VouchersAdminRow';
@@ -33,6 +34,7 @@ export function AdminSections(): ReactElement {
           { component: StatusAdminRow },
         ]}
       />
+      <AdminSection title={t('nodes.equipment')} rows={[{ component: ConnectionAdminRow }]} />
       <AdminSection
         title={t('stock.adminSection')}
         rows={[

@@ -34,6 +34,7 @@ export function deriveOrderState(orderRecords: StampedRecord[]): OrderState | nu
     lines,
     receipts,
     status: deriveStatus(lines),
+    isHeld: order.source === 'qr' && receipts.length === 0,
     dueCents: sumBy(lines, (line) => calculateLineTotal(line, line.unpaidQty)),
     lastRecordAt: (records.at(-1) ?? order).createdAt,
   };

@@ -41,6 +41,8 @@ export interface OrderState {
   /** Receipts and reversals that name a line of this order, oldest first. */
   receipts: Stamped<Receipt>[];
   status: OrderStatus;
+  /** The order stays off boards and printers for now. */
+  isHeld: boolean;
   dueCents: number;
   lastRecordAt: string;
 }

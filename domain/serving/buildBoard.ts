@@ -27,7 +27,8 @@ export function getUrgency(waitingMinutes: number): Urgency {
 
 /** Returns one group per table that has undelivered lines within `filter`, oldest first. */
 export function buildBoard(orders: OrderState[], filter: FilterSelection): BoardGroup[] {
-  const lines = selectLines(orders, (line) => line.cancelledQty < line.qty && matchesFilter(filter, line));
+  const releasedOrders = orders.filter((order) => !order.isHeld);
+  const lines = selectLines(releasedOrders, (line) => line.cancelledQty < line.qty && matchesFilter(filter, line));
   const linesByTable = groupLinesByTable(lines);
   const pendingLinesByTable = groupLinesByTable(lines.filter((line) => line.pendingQty > 0));
 

@@ -10,6 +10,7 @@ import { declarationSchema } from '../allergens/declaration';
 import { expenseSchema } from '../expenses/expense';
 import { festivalSchema } from '../festivals/festival';
 import { articleSchema, categorySchema, clusterSchema, menuOrderSchema, soldOutFlagSchema } from '../menu/menuSettings';
+import { nodePairingSchema } from '../nodes/pairing';
 import { servingFilterSchema } from '../serving/servingFilter';
 import { invitationSchema } from '../team/invitation';
 import { promotionSchema } from '../vouchers/promotion';
@@ -35,6 +36,7 @@ export const settingSchema = z.discriminatedUnion('type', [
   recipeSchema,
   declarationSchema,
   expenseSchema,
+  nodePairingSchema,
 ]);
 
 export type Setting = z.infer<typeof settingSchema>;

@@ -27,6 +27,7 @@ const AUDIENCE_BY_TYPE: Record<SettingType, Permission | 'owner' | 'none'> = {
   recipe: 'viewFestival',
   declaration: 'viewFestival',
   expense: 'administer',
+  nodePairing: 'none',
 };
 
 export const DEVICE_SETTING_TYPES: SettingType[] = SETTING_TYPES.filter((type) => AUDIENCE_BY_TYPE[type] !== 'none');

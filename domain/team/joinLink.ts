@@ -1,14 +1,8 @@
 import { z } from 'zod';
-import { idSchema } from '../common/schemas';
+import { knownNodeSchema } from '../nodes/nodes';
 import { invitationCodeSchema } from './invitation';
 
-const MAX_NODES = 4;
-
-const joinNodeSchema = z.object({
-  nodeId: idSchema,
-  kind: z.enum(['cloud', 'onSite']),
-  url: z.url({ protocol: /^https?$/ }).max(200),
-});
+const MAX_NODES = 2;
 
 /** Reads `kind,nodeId,url;kind,nodeId,url`, which gives a coarser QR code than JSON. */
 function splitNodes(text: string): unknown {
@@ -23,10 +17,9 @@ function splitNodes(text: string): unknown {
 
 const joinQuerySchema = z.object({
   code: invitationCodeSchema,
-  nodes: z.string().default('').transform(splitNodes).pipe(z.array(joinNodeSchema).max(MAX_NODES)),
+  nodes: z.string().default('').transform(splitNodes).pipe(z.array(knownNodeSchema).max(MAX_NODES)),
 });
 
-export type JoinNode = z.infer<typeof joinNodeSchema>;
 export type JoinLink = z.infer<typeof joinQuerySchema>;
 
 function formatQuery({ code, nodes }: JoinLink): string {

@@ -8,6 +8,7 @@ import type {
 import type { JoinLink } from '@wimpel/domain/team/joinLink';
 import { useAppContext } from '@/contexts/AppContext';
 import * as joinApi from '@/services/api/joinApi';
+import { adoptLinkedNodes } from '@/services/nodes/adoptLinkedNodes';
 
 export interface ScannedInvitation extends InvitationPreview {
   code: string;
@@ -22,10 +23,11 @@ interface JoinActions {
 
 /** Returns the function that sends the first request for a scanned, typed or opened link. `null` is an unreadable link. */
 export function useLoadInvitation(): (link: JoinLink | null) => Promise<ScannedInvitation> {
-  const { api } = useAppContext().client;
+  const { client } = useAppContext();
   return async (link) => {
     if (!link) throw new RuleError('invalidJoinCode', 'text is neither a join link nor a code');
-    return { ...(await joinApi.fetchInvitationPreview(api, link.code)), code: link.code };
+    await adoptLinkedNodes(client, link.nodes);
+    return { ...(await joinApi.fetchInvitationPreview(client.api, link.code)), code: link.code };
   };
 }
 

@@ -13,6 +13,7 @@ export { festivals } from './festivals';
 export { join } from './join';
 export { history } from './history';
 export { menu } from './menu';
+export { nodes } from './nodes';
 export { ordering } from './ordering';
 export { payment } from './payment';
 export { receipts } from './receipts';

@@ -20,6 +20,7 @@ export const TABLE_BY_SETTING_TYPE = {
   recipe: 'recipes',
   declaration: 'declarations',
   expense: 'expenses',
+  nodePairing: 'nodePairings',
 } as const satisfies Record<SettingType, string>;
 
 /** Each setting type has a table with one column per field. */

@@ -32,6 +32,7 @@ export const sendInvitationJob = defineJob({
   payloadSchema: codeRequestSchema.extend({ language: languageSchema }),
   maxAttempts: 10,
   async run({ db, clock, mailer }, { code, language }) {
+    if (!mailer) return;
     const { id, ...scope } = await locateInvitation(db, code);
     const invitation = await findSetting(scope, 'invitation', id);
     if (!invitation?.email || !isInvitationUsable(invitation, clock.now())) return;

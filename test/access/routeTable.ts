@@ -85,6 +85,14 @@ export const EXPECTED_CALLERS = {
   'DELETE /festivals/:festivalId/ingredients/:id': ADMIN,
   'GET /festivals/:festivalId/ingredients/:id/movements': ADMIN,
 
+  'GET /festivals/:festivalId/connection': ADMIN,
+  'POST /nodes/pairing-code': ANY_CLUB_ADMIN,
+  'POST /nodes/unpair': ANY_CLUB_ADMIN,
+  'POST /nodes/pair': EVERYONE,
+  'POST /nodes/adopt': EVERYONE,
+  // Only a paired node, never a user.
+  'POST /nodes/exchange': [],
+
   'PUT /festivals/:festivalId/serving-filter': MEMBERS,
   'POST /sync/push': MEMBERS,
   'GET /sync/pull': MEMBERS,
