@@ -1,5 +1,6 @@
 import { formatWebLink } from '@wimpel/domain/team/joinLink';
-import { expect, test } from '../browser/hybridFixtures';
+import { expect } from '../browser/fixtures';
+import { test } from '../browser/hybridFixtures';
 
 test('a volunteer joins on the on-site node with a code from the cloud, while the cloud is down', async ({
   openApp,

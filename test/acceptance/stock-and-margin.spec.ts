@@ -1,16 +1,20 @@
 import { FESTIVAL_DEFAULTS } from '@wimpel/domain/festivals/festival';
+import { buildMenu } from '@wimpel/domain/menu/buildMenu';
+import { createSettingsIndex, mergeSettings } from '@wimpel/domain/settings/settingsIndex';
 import { getItemMargin } from '@wimpel/domain/stock/margins';
 import { expect, test } from '../browser/fixtures';
+import { test as hybridTest } from '../browser/hybridFixtures';
+import { pairNodes } from '../support/pairedNodes';
 import { addBeerRecipe } from '../support/stockFixtures';
-import { TestDevice } from '../support/TestDevice';
+import { createHttpClient } from '../support/httpClient';
 
-/** Checks what a new device learns from `server`, so it applies to either node. */
+/** Checks what a new device would learn from `server`. */
 async function expectStockAndMargin(server, festival, expected) {
-  const device = await TestDevice.start(server, await festival.getTokens('admin'), festival.festivalId);
+  const http = createHttpClient(server, (await festival.getTokens('admin')).accessToken);
   await expect
     .poll(async () => {
-      await device.sync();
-      const { totals, menu } = device.view;
+      const { totals, settings } = (await http.get(`/sync/pull?festivalId=${festival.festivalId}`)).body;
+      const menu = buildMenu(mergeSettings(createSettingsIndex(), settings), true);
       return {
         qtyMilli: Object.values(totals.stock)[0]?.qtyMilli,
         margin: getItemMargin(menu.items.find((item) => item.label === 'Beer')),
@@ -47,44 +51,47 @@ async function writeBeerRecipe(admin) {
   await admin.press('Back');
 }
 
-test('stock and margin are right after offline sales, a cancellation and a count', async ({
-  openAppAs,
-  server,
-  festival,
-}) => {
-  test.slow();
-  const admin = await openAppAs('admin');
-  await admin.openTab('Admin');
-  await buyTwoKegs(admin);
-  await writeBeerRecipe(admin);
-  await admin.press(/^Stock/);
-  await admin.press(/^Lager/);
+hybridTest(
+  'stock and margin are right on both nodes after offline sales, a cancellation and a count',
+  async ({ openAppAs, nodes, festival }) => {
+    await pairNodes(nodes.cloud.context, { ...nodes.onSite.context, fetchCloud: fetch }, festival.clubId);
+    await nodes.replicate();
+    const admin = await openAppAs('admin');
+    await admin.openTab('Admin');
+    await buyTwoKegs(admin);
+    await writeBeerRecipe(admin);
+    await admin.press(/^Stock/);
+    await admin.press(/^Lager/);
 
-  const offlineWaiter = await openAppAs('waiter');
-  await offlineWaiter.setOffline(true);
-  await offlineWaiter.sendOrder(1, [[3, 'Beer']]);
-  const cashier = await openAppAs('cashier');
-  await cashier.sendOrder(2, [[4, 'Beer']]);
-  await cashier.sendOrder(3, [[2, 'Beer']]);
-  await expect(admin.getText('97 l')).toBeVisible();
+    const offlineWaiter = await openAppAs('waiter');
+    await offlineWaiter.setOffline(true);
+    await offlineWaiter.sendOrder(1, [[3, 'Beer']]);
+    const cashier = await openAppAs('cashier');
+    await cashier.sendOrder(2, [[4, 'Beer']]);
+    await cashier.sendOrder(3, [[2, 'Beer']]);
+    await expect(admin.getText('97 l')).toBeVisible();
 
-  await cashier.openBill(3);
-  await cashier.press('Options for Beer');
-  await cashier.press('Cancel items');
-  await cashier.choose('Entered by mistake');
-  await cashier.press('Cancel €8.00');
-  await expect(admin.getText('98 l')).toBeVisible();
+    await cashier.openBill(3);
+    await cashier.press('Options for Beer');
+    await cashier.press('Cancel items');
+    await cashier.choose('Entered by mistake');
+    await cashier.press('Cancel €8.00');
+    await expect(admin.getText('98 l')).toBeVisible();
 
-  await admin.press('Count');
-  await admin.fill('Counted quantity', '96,5');
-  await admin.press('Book count');
-  await expect(admin.getButton('Book count')).toBeHidden();
-  await offlineWaiter.sendOrder(4, [[1, 'Beer']]);
-  await offlineWaiter.setOffline(false);
+    await admin.press('Count');
+    await admin.fill('Counted quantity', '96,5');
+    await admin.press('Book count');
+    await expect(admin.getButton('Book count')).toBeHidden();
+    await offlineWaiter.sendOrder(4, [[1, 'Beer']]);
+    await offlineWaiter.setOffline(false);
 
-  await expect(admin.getText('96 l')).toBeVisible();
-  await expectStockAndMargin(server, festival, { qtyMilli: 96_000, margin: { cents: 260, percent: 65 } });
-});
+    await expect(admin.getText('96 l')).toBeVisible();
+    await nodes.replicate();
+  for (const node of [nodes.onSite, nodes.cloud]) {
+      await expectStockAndMargin(node, festival, { qtyMilli: 96_000, margin: { cents: 260, percent: 65 } });
+    }
+  },
+);
 
 test('a purchase at a new price updates the cost', async ({ openAppAs, server, festival }) => {
   const { lagerId } = await addBeerRecipe(server, festival);
@@ -122,10 +129,9 @@ test('zero stock suggests "sold out" to the counter', async ({ openAppAs, server
 
   await stocked.bookOrder(7, [[2, 'Beer']]);
   await counter.press(/^No stock left: Beer/);
-  const request = counter.page.waitForRequest(`**/articles/${stocked.beerId}/sold-out`);
   await counter.press('Sold out');
 
-  expect((await request).postDataJSON()).toEqual({ isSoldOut: true });
+  await expect.poll(() => festival.listRows('soldOutFlags')).toMatchObject([{ id: stocked.beerId, isSoldOut: true }]);
 });
 
 test.describe('with the stock module off', () => {

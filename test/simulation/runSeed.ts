@@ -3,11 +3,13 @@ import { hasPermission } from '@wimpel/domain/accounts/permissions';
 import { partition } from 'es-toolkit';
 import { backUpDatabase, restoreDatabase } from '../support/databaseBackup';
 import { replicateAll } from '../support/pairedNodes';
+import { CASH_ACTIONS, CASH_INVARIANTS } from './cashActions';
 import { INVARIANTS } from './invariants';
 import { Random } from './Random';
 import { SimulatedDevice } from './SimulatedDevice';
 import { ignoreFault } from './SimulatedFault';
 import { SimulatedNetwork } from './SimulatedNetwork';
+import { STOCK_ACTIONS, STOCK_INVARIANTS } from './stockActions';
 import { SYSTEM_ACTIONS } from './systemActions';
 import { USER_ACTIONS } from './userActions';
 
@@ -18,9 +20,12 @@ const DEVICE_ROLES = ['waiter', 'waiter', 'waiter', 'waiter', 'counter', 'cashie
 /** A run spans more than an hour, so access tokens expire during it. */
 const MAX_STEP_DURATION_MS = 60 * SECOND_MS;
 
-const WEIGHTED_ACTIONS = Object.values({ ...USER_ACTIONS, ...SYSTEM_ACTIONS }).flatMap((action) =>
-  Array(action.weight).fill(action),
-);
+const WEIGHTED_ACTIONS = Object.values({
+  ...USER_ACTIONS,
+  ...CASH_ACTIONS,
+  ...STOCK_ACTIONS,
+  ...SYSTEM_ACTIONS,
+}).flatMap((action) => Array(action.weight).fill(action));
 
 async function createWorld(setup, seed) {
   const { cloud, onSite, clock } = setup;
@@ -93,7 +98,7 @@ export async function runSeed(setup, seed) {
   for (let step = 0; step < STEP_COUNT; step += 1) await runStep(world);
   const outcome = await recover(world);
 
-  for (const [name, checkInvariant] of Object.entries(INVARIANTS)) {
+  for (const [name, checkInvariant] of Object.entries({ ...INVARIANTS, ...CASH_INVARIANTS, ...STOCK_INVARIANTS })) {
     try {
       checkInvariant(outcome);
     } catch (cause) {

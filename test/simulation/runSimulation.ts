@@ -2,8 +2,10 @@ import { createServer } from '@wimpel/server/createServer';
 import { noop, range } from 'es-toolkit';
 import { createDevDependencies } from '@/dev/server/createDevDependencies';
 import { dropDatabase } from '@/dev/server/databases';
+import { addPromotion } from '../support/cashActions';
 import { backUpDatabase } from '../support/databaseBackup';
 import { ON_SITE_OPTIONS, pairNodes, replicateAll } from '../support/pairedNodes';
+import { addBeerRecipe } from '../support/stockFixtures';
 import { createTestFestival } from '../support/testFestival';
 import { createTestDatabase } from '../support/testServer';
 import { runSeed } from './runSeed';
@@ -31,6 +33,8 @@ async function createNode(url, worldClock, options = {}) {
 
 async function createPairedFestival(cloud, onSite) {
   const festival = await createTestFestival(cloud, FESTIVAL_OPTIONS);
+  await addPromotion(festival);
+  await addBeerRecipe(cloud, festival);
   const network = new SimulatedNetwork([cloud]);
   const onSiteContext = { ...onSite.context, fetchCloud: (url, init) => network.deliverRequest(url, init) };
   await pairNodes(cloud.context, onSiteContext, festival.clubId);
