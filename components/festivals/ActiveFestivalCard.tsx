@@ -1,8 +1,11 @@
+import { hasPermission } from '@wimpel/domain/accounts/permissions';
 import type { FestivalListItem } from '@wimpel/domain/festivals/festival';
 import { formatDateRange } from '@wimpel/domain/formatting/formatDates';
+import type { FestivalFigures } from '@wimpel/domain/reports/report';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { LiveFigures } from '@/components/reports/LiveFigures';
 import { Gradient } from '@/components/ui/Gradient';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
@@ -15,10 +18,11 @@ import { FestivalStatusBadge } from './FestivalStatusBadge';
 
 interface ActiveFestivalCardProps {
   festival: FestivalListItem;
+  figures: FestivalFigures | undefined;
   onPress: () => void;
 }
 
-export function ActiveFestivalCard({ festival, onPress }: ActiveFestivalCardProps): ReactElement {
+export function ActiveFestivalCard({ festival, figures, onPress }: ActiveFestivalCardProps): ReactElement {
   const { t } = useTranslation();
   const dates = formatDateRange(festival.startDate, festival.endDate, useLanguage());
   return (
@@ -34,9 +38,13 @@ export function ActiveFestivalCard({ festival, onPress }: ActiveFestivalCardProp
           </Row>
           <Text color="onPrimary">{`${dates} · ${t(`festivals.modes.${festival.mode}`)}`}</Text>
           <Row justify="space-between" style={styles.footer}>
-            <Text variant="strong" color="onPrimary" style={styles.shrinking}>
-              {t('festivals.openAs', { roles: festival.roles.map((role) => t(`common.roles.${role}`)).join(', ') })}
-            </Text>
+            {hasPermission(festival.roles, 'administer') ? (
+              <LiveFigures figures={figures} />
+            ) : (
+              <Text variant="strong" color="onPrimary" style={styles.shrinking}>
+                {t('festivals.openAs', { roles: festival.roles.map((role) => t(`common.roles.${role}`)).join(', ') })}
+              </Text>
+            )}
             <Icon name="arrow-forward" color="onPrimary" />
           </Row>
         </Column>

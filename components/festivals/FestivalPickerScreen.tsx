@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SkeletonBlock, SkeletonRows } from '@/components/ui/Skeleton';
 import { useFestivalList } from '@/hooks/festival/useFestivalList';
+import { useFestivalFigures } from '@/hooks/reports/useFestivalFigures';
 import { useSelectFestival, useSession } from '@/hooks/useSession';
 import { ActiveFestivalCard } from './ActiveFestivalCard';
 import { FestivalSection } from './FestivalSection';
@@ -19,6 +20,7 @@ export function FestivalPickerScreen(): ReactElement {
   const { t } = useTranslation();
   const { account } = useSession();
   const query = useFestivalList();
+  const { data: figures = [], isError: areFiguresStale } = useFestivalFigures();
   const selectFestival = useSelectFestival();
   const createAction: ButtonProps = {
     label: t('festivals.create'),
@@ -46,14 +48,24 @@ export function FestivalPickerScreen(): ReactElement {
       <ScrollBody footer={account?.isClubAdmin && <Button {...createAction} />}>
         {query.isError && <Notice tone="amber" message={t('festivals.staleList')} />}
         {filterByStatus('active').map((festival) => (
-          <ActiveFestivalCard key={festival.id} festival={festival} onPress={() => selectFestival(festival.id)} />
+          <ActiveFestivalCard
+            key={festival.id}
+            festival={festival}
+            figures={areFiguresStale ? undefined : figures.find(({ id }) => id === festival.id)}
+            onPress={() => selectFestival(festival.id)}
+          />
         ))}
         <FestivalSection
           title={t('festivals.comingUp')}
           festivals={filterByStatus('planned').reverse()}
           onSelect={selectFestival}
         />
-        <FestivalSection title={t('festivals.past')} festivals={filterByStatus('closed')} onSelect={selectFestival} />
+        <FestivalSection
+          title={t('festivals.past')}
+          festivals={filterByStatus('closed')}
+          figures={figures}
+          onSelect={selectFestival}
+        />
       </ScrollBody>
     );
   }

@@ -1,5 +1,7 @@
 import type { FestivalListItem } from '@wimpel/domain/festivals/festival';
 import { formatDateRange } from '@wimpel/domain/formatting/formatDates';
+import type { FestivalFigures } from '@wimpel/domain/reports/report';
+import { formatRoundedMoney } from '@wimpel/domain/reports/reportTable';
 import type { ReactElement } from 'react';
 import { ListCard } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
@@ -11,12 +13,24 @@ import { FestivalStatusBadge } from './FestivalStatusBadge';
 interface FestivalSectionProps {
   title: string;
   festivals: FestivalListItem[];
+  figures?: FestivalFigures[];
   onSelect: (festivalId: string) => void;
 }
 
-export function FestivalSection({ title, festivals, onSelect }: FestivalSectionProps): ReactElement | null {
+export function FestivalSection({
+  title,
+  festivals,
+  figures = [],
+  onSelect,
+}: FestivalSectionProps): ReactElement | null {
   const language = useLanguage();
   if (festivals.length === 0) return null;
+
+  function describeFestival(id: string, dates: string): string {
+    const revenueCents = figures.find((festival) => festival.id === id)?.revenueCents;
+    return revenueCents ? `${dates} · ${formatRoundedMoney(revenueCents, language)}` : dates;
+  }
+
   return (
     <Section title={title}>
       <ListCard>
@@ -24,7 +38,7 @@ export function FestivalSection({ title, festivals, onSelect }: FestivalSectionP
           <ListRow
             key={id}
             title={name}
-            subtitle={formatDateRange(startDate, endDate, language)}
+            subtitle={describeFestival(id, formatDateRange(startDate, endDate, language))}
             leading={
               status === 'closed' ? <IconCircle icon="flag" tone="gray" /> : <IconCircle icon="calendar" tone="amber" />
             }
