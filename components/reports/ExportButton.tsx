@@ -43,14 +43,12 @@ export function ExportButton({ report, scopeName, reportExport, isDisabled }: Ex
     },
   ];
   const listTableActions = (loaded: Report): SheetAction[] =>
-    reportExport
-      .listTables(loaded)
-      .map((table) => ({
-        label: table.title,
-        icon: 'grid',
-        tone: 'green',
-        onPress: () => reportExport.shareTable(table),
-      }));
+    reportExport.listTables(loaded).map((table) => ({
+      label: table.title,
+      icon: 'grid',
+      tone: 'green',
+      onPress: () => reportExport.shareTable(table),
+    }));
   const fiscalAction: SheetAction = {
     label: t('reports.export.fiscal'),
     description: t('reports.export.fiscalHint'),

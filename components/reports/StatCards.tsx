@@ -26,8 +26,7 @@ interface StatCardProps {
 function StatCard({ variant, label, value, caption }: StatCardProps): ReactElement {
   const valueVariant = useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_LARGE_VALUE ? 'amount' : 'amountLarge';
   const valueWidth = value.length * CHARACTER_WIDTH_EM * TEXT_VARIANTS[valueVariant].size;
-  const flexBasis =
-    Math.max(MIN_CARD_WIDTH, valueWidth + 2 * SPACING.gutter) * useTheme().fontScale;
+  const flexBasis = Math.max(MIN_CARD_WIDTH, valueWidth + 2 * SPACING.gutter) * useTheme().fontScale;
   return (
     <Gradient accessible variant={variant} style={[styles.card, { flexBasis }]}>
       <Text variant="label" color="onPrimary" maxScale={1.5}>

@@ -67,7 +67,7 @@ it('gives the picker the figures of the current business day', async ({ server, 
   ]);
 });
 
-it('follows expenses, ingredient costs and prices over the years', async ({ server, festival }) => {
+it('follows expenses, ingredient costs, prices and margins over the years', async ({ server, festival }) => {
   for (const [startDate, yearsAgo] of [
     ['2024-07-12', 2],
     ['2025-07-11', 0],
@@ -90,4 +90,5 @@ it('follows expenses, ingredient costs and prices over the years', async ({ serv
   expect(getValues(1, 'Music and programme')).toEqual([105_600, 120_000, 14]);
   expect(getValues(2, 'Helles vom Fass (1 l)')).toEqual([246, 280, 14]);
   expect(getValues(3, 'Helles 0,5 l')).toEqual([370, 400, 8]);
+  expect(getValues(4, 'Helles 0,5 l')).toEqual([expect.closeTo(247, -2), expect.closeTo(260, -2), expect.any(Number)]);
 });

@@ -10,7 +10,7 @@ import type { PdfDocument } from '@/types/adapters';
 import type { ReportWording } from '@/types/reportWording';
 import type { Chapter } from '@/utils/reports/buildChapters';
 import { createPdfDocument, renderDocumentHeader } from './createPdfDocument';
-import { renderBarChart } from './renderBarChart';
+import { renderBarCharts } from './renderBarCharts';
 
 /** A table up to this length is never split across pages. */
 const MAX_UNBROKEN_ROW_COUNT = 16;
@@ -61,13 +61,17 @@ function renderHeadlines({ totals, costs }: Overview, { t, language }: ReportWor
   </div>`;
 }
 
-function renderTable({ title, columns, rows, note }: ReportTable, { language }: ReportWording): Html {
+function renderTable(
+  { title, columns, rows, note }: ReportTable,
+  isHalfWidth: boolean,
+  { language }: ReportWording,
+): Html {
   const getClassName = (index: number): string => (typeof rows[0]?.[index] === 'string' ? '' : 'number');
   const renderRow = (row: Cell[]): Html =>
     html`<tr>
       ${row.map((cell, index) => html`<td class="${getClassName(index)}">${formatCell(cell, language)}</td>`)}
     </tr>`;
-  return html`<section class="${columns.length === 2 && 'half'} ${rows.length <= MAX_UNBROKEN_ROW_COUNT && 'unbroken'}">
+  return html`<section class="${isHalfWidth && 'half'} ${rows.length <= MAX_UNBROKEN_ROW_COUNT && 'unbroken'}">
     <h2>${title}</h2>
     <table>
       <thead>
@@ -84,8 +88,10 @@ function renderTable({ title, columns, rows, note }: ReportTable, { language }: 
 }
 
 function renderChapter({ chartGroup, tables }: Chapter, wording: ReportWording): Html {
-  const [firstChart, ...otherCharts] = chartGroup?.charts.map((chart) => renderBarChart(chart, wording)) ?? [];
+  const [firstChart, ...otherCharts] = renderBarCharts(chartGroup?.charts ?? [], wording);
   const filledTables = tables.filter((table) => table.rows.length > 0);
+  const narrowTables = filledTables.filter((table) => table.columns.length === 2);
+  const isHalfWidth = (table: ReportTable): boolean => narrowTables.length > 1 && narrowTables.includes(table);
   return html`${
       firstChart &&
       html`<div class="unbroken">
@@ -94,7 +100,7 @@ function renderChapter({ chartGroup, tables }: Chapter, wording: ReportWording):
       </div>`
     }
     ${otherCharts}
-    <div>${filledTables.map((table) => renderTable(table, wording))}</div>`;
+    <div>${filledTables.map((table) => renderTable(table, isHalfWidth(table), wording))}</div>`;
 }
 
 export function createReportPdf(

@@ -5,7 +5,7 @@ import { AmountChart } from '@/components/reports/AmountChart';
 import { formatCsvRows } from '@/services/documents/csv';
 import { FakeServer } from '../fakes/FakeServer';
 import { setUpClubByApi } from '../support/setUpClubByApi';
-import { createPhoneAdapters, launchApp, openTab, press, signInAndOpenFestival } from './phoneApp';
+import { createPhoneAdapters, launchApp, openTab, signInAndOpenFestival } from './phoneApp';
 
 const TOTALS = sumMeasures(TOTAL_MEASURES, [{ revenueCents: 400, orderCount: 1, billCount: 1 }]);
 const RESPONSES = {

@@ -21,11 +21,11 @@ function renderLegend(seriesNames: string[]): Html[] {
 }
 
 /** Prints each value in whole euros above its bar, because paper cannot be tapped. */
-export function renderBarChart({ name, badge, seriesNames, bars }: ReportChart, { t, language }: ReportWording): Html {
-  const values = bars.flatMap((bar) => bar.valuesCents);
-  const maxCents = Math.max(1, ...values);
-  const getY = (cents: number): number =>
-    PLOT_TOP + (PLOT_HEIGHT * (maxCents - cents)) / (maxCents - Math.min(0, ...values));
+function renderBarChart(
+  { name, badge, seriesNames, bars }: ReportChart,
+  getY: (cents: number) => number,
+  { t, language }: ReportWording,
+): Html {
   const bandWidth = WIDTH / bars.length;
   const barWidth = Math.min(MAX_BAR_WIDTH, (0.84 * bandWidth) / seriesNames.length);
   const valueFontSize = Math.min(MAX_FONT_SIZE, barWidth / VALUE_LABEL_EMS);
@@ -60,4 +60,13 @@ export function renderBarChart({ name, badge, seriesNames, bars }: ReportChart, 
       ${bars.map(renderBar)}
     </svg>
   </figure>`;
+}
+
+/** All of `charts` share one scale, so that their bars can be compared. */
+export function renderBarCharts(charts: ReportChart[], wording: ReportWording): Html[] {
+  const values = charts.flatMap((chart) => chart.bars).flatMap((bar) => bar.valuesCents);
+  const maxCents = Math.max(1, ...values);
+  const minCents = Math.min(0, ...values);
+  const getY = (cents: number): number => PLOT_TOP + (PLOT_HEIGHT * (maxCents - cents)) / (maxCents - minCents);
+  return charts.map((chart) => renderBarChart(chart, getY, wording));
 }
