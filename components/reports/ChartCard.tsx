@@ -7,6 +7,9 @@ import { ChipScroller } from '@/components/ui/ChipScroller';
 import { ChartBody, ChartTableBody } from './ChartBody';
 import { ReportCard } from './ReportCard';
 
+/** The initial chart is one of the first few, because a later chip would be scrolled out of view. */
+const VISIBLE_CHIP_COUNT = 3;
+
 interface ChartCardProps {
   title: string;
   /** One is shown at a time, at first the one with the highest bar. */
@@ -18,7 +21,7 @@ export function ChartCard({ title, charts }: ChartCardProps): ReactElement | nul
   const [showsTable, setShowsTable] = useState(false);
   const chart =
     charts.find(({ key }) => key === selectedKey) ??
-    maxBy(charts, ({ bars }) => Math.max(...bars.map((bar) => bar.valuesCents[0] ?? 0)));
+    maxBy(charts.slice(0, VISIBLE_CHIP_COUNT), ({ bars }) => Math.max(...bars.map((bar) => bar.valuesCents[0] ?? 0)));
   if (!chart) return null;
 
   const Body = showsTable ? ChartTableBody : ChartBody;
