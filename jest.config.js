@@ -6,6 +6,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@gorhom',
   '@shopify',
+  'csv-stringify',
   'uuid',
 ];
 

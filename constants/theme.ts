@@ -75,6 +75,17 @@ export const GRADIENTS = {
   danger: ['#dc2626', '#b91c1c'],
 } as const;
 
+/** Bars of charts, in both themes and in print. */
+export const CHART_COLORS: Record<Tone, string> = {
+  blue: '#2f6fee',
+  green: '#10b981',
+  amber: '#f59e0b',
+  red: '#ef4444',
+  violet: '#8b5cf6',
+  sky: '#0ea5e9',
+  gray: '#8b95a7',
+};
+
 export const SHADOWS = {
   card: '0 1px 3px rgba(17, 24, 39, 0.08)',
   bar: '0 -2px 8px rgba(17, 24, 39, 0.08)',

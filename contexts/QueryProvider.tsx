@@ -5,6 +5,7 @@ import { DAY_MS } from '@wimpel/domain/common/time';
 import Constants from 'expo-constants';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { AppState } from 'react-native';
+import { serializeQueries } from '@/services/storage/serializeQueries';
 import type { KeyValueStorage } from '@/types/adapters';
 import { useAppContext } from './AppContext';
 
@@ -19,7 +20,7 @@ function createQueryClient(): QueryClient {
 /** A query with `meta: { isPersisted: true }` keeps its last result for an offline start. */
 function createPersistOptions(storage: KeyValueStorage): PersistQueryClientProviderProps['persistOptions'] {
   return {
-    persister: createAsyncStoragePersister({ storage, key: 'queries' }),
+    persister: createAsyncStoragePersister({ storage, key: 'queries', serialize: serializeQueries }),
     maxAge: 30 * DAY_MS,
     buster: Constants.expoConfig?.version,
     dehydrateOptions: {

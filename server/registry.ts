@@ -11,6 +11,7 @@ import { registerMenuRoutes } from './menu/menuRoutes';
 import { registerHealthRoute } from './nodes/healthRoute';
 import { registerDeletionPageRoutes } from './profile/deletionPageRoutes';
 import { registerProfileRoutes } from './profile/profileRoutes';
+import { registerReportRoutes } from './reports/reportRoutes';
 import { registerServingRoutes } from './serving/servingRoutes';
 import { registerCashRoutes } from './shifts/cashRoutes';
 import { registerStockRoutes } from './stock/stockRoutes';
@@ -39,6 +40,7 @@ export const ROUTE_REGISTRARS: ((app: HttpApp, context: ServerContext) => void)[
   registerSyncRoutes,
   registerCashRoutes,
   registerVoucherRoutes,
+  registerReportRoutes,
 ];
 
 export const JOBS: Job[] = [sendResetCodeJob, sendInvitationJob];

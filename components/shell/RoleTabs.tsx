@@ -15,6 +15,7 @@ const TABS = [
   { name: 'index', labelKey: 'tables.title', icon: 'restaurant', permission: 'takeOrders' },
   { name: 'counter', labelKey: 'counter.title', icon: 'receipt', permission: 'serveOrders' },
   { name: 'cash', labelKey: 'cash.title', icon: 'wallet', permission: 'takeCash' },
+  { name: 'reports', labelKey: 'reports.title', icon: 'bar-chart', permission: 'administer' },
   { name: 'admin', labelKey: 'admin.title', icon: 'options', permission: 'administer' },
 ] as const satisfies { name: string; labelKey: string; icon: IconName; permission: Permission }[];
 

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { TFunction } from 'i18next';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorCode, getErrorMessage } from '@/utils/getErrorMessage';
 import { EmptyState } from './EmptyState';
@@ -8,16 +9,20 @@ interface ErrorStateProps {
   onRetry: () => void;
 }
 
-export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
-  const { t } = useTranslation();
+export function getErrorStateProps(
+  { error, onRetry }: ErrorStateProps,
+  t: TFunction,
+): ComponentProps<typeof EmptyState> {
   const isOffline = getErrorCode(error) === 'noConnection';
-  return (
-    <EmptyState
-      icon={isOffline ? 'cloud-offline' : 'alert-circle'}
-      tone={isOffline ? 'amber' : 'red'}
-      title={t('common.loadFailed')}
-      message={getErrorMessage(error, t)}
-      action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
-    />
-  );
+  return {
+    icon: isOffline ? 'cloud-offline' : 'alert-circle',
+    tone: isOffline ? 'amber' : 'red',
+    title: t('common.loadFailed'),
+    message: getErrorMessage(error, t),
+    action: { label: t('common.retry'), icon: 'refresh', onPress: onRetry },
+  };
+}
+
+export function ErrorState(props: ErrorStateProps): ReactElement {
+  return <EmptyState {...getErrorStateProps(props, useTranslation().t)} />;
 }

@@ -28,7 +28,8 @@ export function seedMenuSettings(
 ): Promise<SeededFestival> {
   return runFestivalWrite(context, seeded, async (write) => {
     await saveSettings(write, drafts);
-    let settings = createSettingsIndex();
+    // A past festival is archived while it is seeded, so the query below omits it.
+    let settings = mergeSettings(createSettingsIndex(), [seeded.festival]);
     for (const type of MENU_SETTING_TYPES) settings = mergeSettings(settings, await listFestivalSettings(write, type));
     return { ...seeded, menu: buildMenu(settings, seeded.festival.modules.deposit) };
   });

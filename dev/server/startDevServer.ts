@@ -1,6 +1,7 @@
 import { createServer, type Server } from '@wimpel/server/createServer';
 import demoAccounts from '../demo-accounts.json';
-import { seedDemoClub } from '../demo/seedDemoClub';
+import { findDemoClub, seedDemoClub } from '../demo/seedDemoClub';
+import { seedPastFestivals } from '../demo/seedPastFestivals';
 import { FakeMailer } from '../fakes/FakeMailer';
 import { createDevDependencies } from './createDevDependencies';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases';
@@ -20,5 +21,12 @@ export async function startDevServer(): Promise<Server> {
   console.log(`\nServer: http://localhost:${DEV_SERVER_PORT}\nLogins:`);
   for (const { role, email, password } of demoAccounts)
     console.log(`  ${role.padEnd(8)} ${email.padEnd(26)} ${password}`);
+
+  const demoClub = await findDemoClub(server.context);
+  // Not awaited: the app is usable without past festivals, and the next start resumes an interrupted run.
+  if (demoClub)
+    seedPastFestivals(server.context, demoClub).catch((error) =>
+      console.warn(`Seeding past festivals stopped: ${error}`),
+    );
   return server;
 }

@@ -16,6 +16,7 @@ export { menu } from './menu';
 export { ordering } from './ordering';
 export { payment } from './payment';
 export { receipts } from './receipts';
+export { reports } from './reports';
 export { review } from './review';
 export { recipes } from './recipes';
 export { scanner } from './scanner';

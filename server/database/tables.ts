@@ -5,6 +5,7 @@ import type { HistoryTables } from '../history/tables';
 import type { NodeTables } from '../nodes/tables';
 import type { OrderTables } from '../orders/tables';
 import type { ReceiptTables } from '../receipts/tables';
+import type { ReportTables } from '../reports/tables';
 import type { ReviewTables } from '../review/tables';
 import type { SettingTables } from '../settings/tables';
 import type { ShiftTables } from '../shifts/tables';
@@ -18,6 +19,7 @@ export type Tables = AccountTables &
   NodeTables &
   OrderTables &
   ReceiptTables &
+  ReportTables &
   ReviewTables &
   SettingTables &
   ShiftTables &

@@ -58,3 +58,17 @@ export async function upsertRows<Table extends keyof Tables>(
   await sql`${buildInsert(table, rows)} on conflict (${joinColumns(keyColumns)})
     do update set (${joinColumns(columns)}) = row(${joinColumns(columns, 'excluded.')})`.execute(db);
 }
+
+/** Inserts `rows`, which all have the same keys. If a primary key exists, adds `sumColumns` to the stored row. */
+export async function incrementRows<Table extends keyof Tables>(
+  db: Database,
+  table: Table,
+  sumColumns: readonly Column<Table>[],
+  rows: Row<Table>[],
+): Promise<void> {
+  if (rows.length === 0) return;
+  const tableName = getSqlName(table);
+  const sums = sumColumns.map((column) => `${tableName}.${getSqlName(column)} + excluded.${getSqlName(column)}`);
+  await sql`${buildInsert(table, rows)} on conflict on constraint ${sql.raw(`${tableName}_pkey`)}
+    do update set (${joinColumns([...sumColumns])}) = row(${sql.raw(sums.join(', '))})`.execute(db);
+}

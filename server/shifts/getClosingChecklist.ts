@@ -30,7 +30,7 @@ async function listSettledDeviceIds({ db, clubId, festivalId }: FestivalScope): 
     .map((row) => row.deviceId);
 }
 
-async function listUnreachableDevices(scope: FestivalScope, nowMs: number): Promise<UnreachableDevice[]> {
+export async function listUnreachableDevices(scope: FestivalScope, nowMs: number): Promise<UnreachableDevice[]> {
   const { db, clubId, festivalId } = scope;
   const contacts = await db
     .selectFrom('deviceContacts')

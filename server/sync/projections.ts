@@ -2,6 +2,7 @@ import { activateFestival } from '../festivals/activateFestival';
 import { projectHistory } from '../history/projectHistory';
 import { projectOrders } from '../orders/projectOrders';
 import { projectReceipts } from '../receipts/projectReceipts';
+import { projectReports } from '../reports/projectReports';
 import { projectReview } from '../review/projectReview';
 import { projectShifts } from '../shifts/projectShifts';
 import { projectVoucherUses } from '../vouchers/projectVoucherUses';
@@ -17,5 +18,6 @@ export const PROJECTIONS: ((booking: Booking) => Promise<void>)[] = [
   projectHistory,
   projectReview,
   projectStock,
+  projectReports,
   activateFestival,
 ];

@@ -86,6 +86,13 @@ export const EXPECTED_CALLERS = {
   'GET /festivals/:festivalId/ingredients/:id/movements': ADMIN,
 
   'PUT /festivals/:festivalId/serving-filter': MEMBERS,
+  'GET /festivals/:festivalId/reports/overview': ADMIN,
+  'GET /festivals/:festivalId/reports/waiting': ADMIN,
+  'GET /festivals/:festivalId/reports/order-lines': ADMIN,
+  'GET /reports/overview': ANY_CLUB_ADMIN,
+  'GET /reports/waiting': ANY_CLUB_ADMIN,
+  'GET /reports/festivals': ANY_CLUB_ADMIN,
+  'GET /reports/cost-development': ANY_CLUB_ADMIN,
   'POST /sync/push': MEMBERS,
   'GET /sync/pull': MEMBERS,
 };
