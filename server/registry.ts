@@ -12,6 +12,7 @@ import { registerHealthRoute } from './nodes/healthRoute';
 import { registerDeletionPageRoutes } from './profile/deletionPageRoutes';
 import { registerProfileRoutes } from './profile/profileRoutes';
 import { registerNodeRoutes } from './nodes/nodeRoutes';
+import { registerReportRoutes } from './reports/reportRoutes';
 import { registerServingRoutes } from './serving/servingRoutes';
 import { registerCashRoutes } from './shifts/cashRoutes';
 import { registerStockRoutes } from './stock/stockRoutes';
@@ -41,6 +42,7 @@ export const ROUTE_REGISTRARS: ((app: HttpApp, context: ServerContext) => void)[
   registerSyncRoutes,
   registerCashRoutes,
   registerVoucherRoutes,
+  registerReportRoutes,
 ];
 
 export const JOBS: Job[] = [sendResetCodeJob, sendInvitationJob];

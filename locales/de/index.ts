@@ -17,6 +17,7 @@ export { nodes } from './nodes';
 export { ordering } from './ordering';
 export { payment } from './payment';
 export { receipts } from './receipts';
+export { reports } from './reports';
 export { review } from './review';
 export { recipes } from './recipes';
 export { scanner } from './scanner';
