@@ -28,13 +28,18 @@ export function deriveOrderState(orderRecords: StampedRecord[]): OrderState | nu
   const lines = uniqBy(sources, ({ line }) => line.id).map(({ line, origin }) =>
     deriveLineState({ order, line, origin, receipts, lineRecords: recordsByLineId[line.id] ?? [] }),
   );
+  const [firstReceipt] = receipts;
+  const isReleased = firstReceipt !== undefined || records.some(({ type }) => type === 'orderRelease');
+  const isOverLimit = !isReleased && records.some(({ type }) => type === 'orderHold');
 
   return {
     order,
     lines,
     receipts,
     status: deriveStatus(lines),
-    isHeld: order.source === 'qr' && receipts.length === 0,
+    isHeld: isOverLimit || (order.source === 'qr' && receipts.length === 0),
+    isOverLimit,
+    countedAt: order.source === 'qr' ? (firstReceipt?.createdAt ?? null) : order.createdAt,
     dueCents: sumBy(lines, (line) => calculateLineTotal(line, line.unpaidQty)),
     lastRecordAt: (records.at(-1) ?? order).createdAt,
   };

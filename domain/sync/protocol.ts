@@ -39,6 +39,8 @@ export interface OperationResult {
   isKnown: boolean;
   refusal: Refusal | null;
   flags: OperationFlag[];
+  /** Set if this push booked an order of the operation beyond the free limit. */
+  isOverLimit?: true;
 }
 
 export interface PushResponse {
@@ -63,9 +65,9 @@ export interface PullResponse {
 }
 
 /** Returns the HTTP status of a push. With each of them the body is a `PushResponse`. */
-export function getPushStatus(results: OperationResult[]): 200 | 403 | 409 | 422 {
+export function getPushStatus(results: OperationResult[]): 200 | 402 | 403 | 409 | 422 {
   if (results.length > 0 && results.every((result) => result.isKnown)) return 409;
   const refusal = results.find((result) => result.refusal && !result.isKnown)?.refusal;
-  if (!refusal) return 200;
+  if (!refusal) return results.some((result) => result.isOverLimit) ? 402 : 200;
   return refusal.code === 'invalidInput' ? 422 : 403;
 }
