@@ -6,6 +6,7 @@ import type { Database } from './database/tables';
 import type { Mailer } from './mail/Mailer';
 import type { AddressPolicy } from './nodes/addressPolicy';
 import type { NodeIdentity } from './nodes/loadNodeIdentity';
+import type { PurchaseVerifiers } from './plans/PurchaseVerifier';
 import type { Realtime } from './realtime/createRealtime';
 
 /** Everything that touches the outside. Entry points decide what is passed. */
@@ -22,6 +23,8 @@ export interface ServerDependencies {
   clock: Clock;
   /** `null` on an on-site node without SMTP. */
   mailer: Mailer | null;
+  /** Purchases are unavailable in a store that has none. */
+  purchaseVerifiers: PurchaseVerifiers;
   /** How an on-site node reaches the cloud. */
   fetchCloud: (url: string, init: RequestInit) => Promise<Response>;
   resolveAllowedAddress: AddressPolicy;

@@ -1,7 +1,9 @@
+import { storeNameSchema } from '@wimpel/domain/plans/entitlement';
 import { createServer } from './createServer';
 import { createSmtpMailer } from './mail/createSmtpMailer';
 import { ALLOWED_RANGES, createAddressPolicy } from './nodes/addressPolicy';
 import { loadEnvironment } from './process/loadEnvironment';
+import { loadPurchaseVerifiers } from './process/loadPurchaseVerifiers';
 import { printNodeAddress } from './process/printNodeAddress';
 import { runProgram, stopOnSignal } from './process/runProgram';
 
@@ -18,6 +20,7 @@ runProgram(async () => {
     logLevel: environment.LOG_LEVEL,
     clock: Date,
     mailer: SMTP_URL && MAIL_FROM ? createSmtpMailer(SMTP_URL, MAIL_FROM) : null,
+    purchaseVerifiers: loadPurchaseVerifiers(environment),
     legalLinks: { privacyPolicyUrl: environment.PRIVACY_POLICY_URL, imprintUrl: environment.IMPRINT_URL },
     fetchCloud: fetch,
     resolveAllowedAddress: createAddressPolicy(ALLOWED_RANGES[nodeKind]),
@@ -25,4 +28,8 @@ runProgram(async () => {
   stopOnSignal(server.close);
   await server.app.listen({ host: environment.HOST, port: environment.PORT });
   if (nodeKind === 'onSite') await printNodeAddress(server.context.getPublicUrl());
+  const missingStores = storeNameSchema.options.filter((store) => !server.context.purchaseVerifiers[store]);
+  if (nodeKind === 'cloud' && missingStores.length > 0) {
+    server.context.log.warn(`Purchases are unavailable for ${missingStores.join(' and ')}. See docs/plans.md.`);
+  }
 });

@@ -28,6 +28,10 @@ const environmentSchema = z
     MAIL_FROM: z.string().includes('@', 'must be the sender address of outgoing e-mail').optional(),
     PRIVACY_POLICY_URL: pageUrlSchema.optional(),
     IMPRINT_URL: pageUrlSchema.optional(),
+    APP_IDENTIFIER: z.string().default('app.wimpel'),
+    APPLE_APP_ID: z.coerce.number().int().positive().optional(),
+    APPLE_ROOT_CERTIFICATE_FILE: z.string().optional(),
+    GOOGLE_SERVICE_ACCOUNT_FILE: z.string().optional(),
     HOST: z.string().default('0.0.0.0'),
     PORT: z.coerce.number().int().min(0).max(65_535).default(DEFAULT_NODE_PORT),
     LOG_LEVEL: z.enum(['error', 'warn', 'info', 'debug']).default('info'),
@@ -39,6 +43,10 @@ const environmentSchema = z
   .refine((values) => values.NODE_KIND !== 'cloud' || values.SMTP_URL, {
     path: ['SMTP_URL'],
     error: 'is required unless NODE_KIND is on-site',
+  })
+  .refine((values) => !values.APPLE_APP_ID === !values.APPLE_ROOT_CERTIFICATE_FILE, {
+    path: ['APPLE_APP_ID'],
+    error: 'must be set together with APPLE_ROOT_CERTIFICATE_FILE',
   })
   .refine((values) => !values.SMTP_URL || values.MAIL_FROM, {
     path: ['MAIL_FROM'],

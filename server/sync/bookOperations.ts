@@ -1,12 +1,14 @@
 import type { AdmittedOperation } from '@wimpel/domain/sync/admitOperations';
 import { stampRecords } from '@wimpel/domain/sync/operation';
 import type { OperationResult } from '@wimpel/domain/sync/protocol';
-import { getOrderIds } from '@wimpel/domain/sync/records';
+import { filterRecords, getOrderIds, type StampedRecord } from '@wimpel/domain/sync/records';
 import { union, uniq, uniqBy } from 'es-toolkit';
 import type { FestivalWrite } from '../changes/runFestivalWrite';
 import { isAnyOf } from '../database/isAnyOf';
 import { upsertRows } from '../database/writeRows';
+import { decideHolds } from '../plans/decideHolds';
 import { bookRecords } from './bookRecords';
+import { createNodeOperation } from './createNodeOperation';
 import { flagDuplicateNumbers } from './flagDuplicateNumbers';
 import { advanceRegisters, type AcknowledgementsByRegister } from './registerQueries';
 
@@ -53,6 +55,10 @@ async function mergeFlags(
   }
 }
 
+function listStampedRecords(operations: AdmittedOperation[]): StampedRecord[] {
+  return operations.flatMap((operation) => stampRecords(operation, operation.registerId, operation.receivedAt));
+}
+
 /** Merges operations of one festival by id. Pushes, replication and the node's own writes all end here. */
 export async function bookOperations(write: FestivalWrite, operations: AdmittedOperation[]): Promise<BookingOutcome> {
   const { db, clubId, festivalId } = write;
@@ -64,6 +70,11 @@ export async function bookOperations(write: FestivalWrite, operations: AdmittedO
   });
 
   const newOperations = await flagDuplicateNumbers(write, candidates);
+  const holdRecords = await decideHolds(write, listStampedRecords(newOperations));
+  const overLimitIds = new Set(filterRecords(holdRecords, 'orderHold').map((hold) => hold.orderId));
+  // First in the log, so that the other node never receives an order before its hold.
+  if (holdRecords.length > 0) newOperations.unshift(createNodeOperation(write, holdRecords));
+
   await upsertRows(
     db,
     'operations',
@@ -77,13 +88,11 @@ export async function bookOperations(write: FestivalWrite, operations: AdmittedO
       entityId: id,
       orderIds: uniq(records.flatMap(getOrderIds)),
     });
-    resultsById.set(id, { operationId: id, isKnown: false, refusal, flags });
+    const isOverLimit = records.some((record) => overLimitIds.has(record.id));
+    resultsById.set(id, { operationId: id, isKnown: false, refusal, flags, ...(isOverLimit && { isOverLimit }) });
   }
   if (write.sourceNodeId !== null) await mergeFlags(write, operations, resultsById);
-  await bookRecords(
-    write,
-    newOperations.flatMap((operation) => stampRecords(operation, operation.registerId, operation.receivedAt)),
-  );
+  await bookRecords(write, listStampedRecords(newOperations));
 
   return { resultsById, acknowledgements: await advanceRegisters(write, operations) };
 }

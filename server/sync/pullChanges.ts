@@ -62,6 +62,6 @@ export async function pullChanges(
     acknowledged: registerId ? await getAcknowledgement(member, registerId) : EMPTY_ACKNOWLEDGEMENT,
     settings: page.settings.filter((setting) => isSettingVisible(setting, member)),
     orders: page.orders,
-    totals: page.hasMore || isEqual(page.cursor, cursor) ? null : await loadTotals(member),
+    totals: page.hasMore || isEqual(page.cursor, cursor) ? null : await loadTotals(member, nowMs),
   };
 }

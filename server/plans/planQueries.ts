@@ -1,0 +1,70 @@
+import { CLUB_DEFAULTS } from '@wimpel/domain/accounts/accountSettings';
+import { getCalendarDay, getDayBounds } from '@wimpel/domain/plans/calendarDays';
+import type { Entitlement } from '@wimpel/domain/plans/entitlement';
+import { FREE_ORDERS_PER_DAY, isUnlockedAt, type ClubPlans, type FreeTierUsage } from '@wimpel/domain/plans/freeTier';
+import { omit } from 'es-toolkit';
+import type { ClubScope, FestivalScope } from '../database/tables';
+
+/** One statement, because every push with an order runs it. Refunded entitlements are included. */
+export async function loadClubPlans({ db, clubId }: ClubScope): Promise<ClubPlans> {
+  const rows = await db
+    .selectFrom('clubs')
+    .leftJoin('entitlements', 'entitlements.clubId', 'clubs.clubId')
+    .selectAll('entitlements')
+    .select('clubs.timeZone')
+    .where('clubs.clubId', '=', clubId)
+    .execute();
+  return {
+    timeZone: rows[0]?.timeZone ?? CLUB_DEFAULTS.timeZone,
+    entitlements: rows
+      .filter((row) => row.id !== null)
+      .map((row) => ({ ...omit(row, ['clubId', 'timeZone']), type: 'entitlement' }) as Entitlement),
+  };
+}
+
+/** Returns the club's orders of the calendar day of `timeMs`, up to the free limit. */
+export async function listCountedOrderIds(
+  { db, clubId }: ClubScope,
+  timeMs: number,
+  timeZone: string,
+): Promise<string[]> {
+  const { start, end } = getDayBounds(timeMs, timeZone);
+  const rows = await db
+    .selectFrom('orders')
+    .select('id')
+    .where('clubId', '=', clubId)
+    .where('countedAt', '>=', start)
+    .where('countedAt', '<', end)
+    .limit(FREE_ORDERS_PER_DAY)
+    .execute();
+  return rows.map((row) => row.id);
+}
+
+async function listAdminIds({ db, clubId }: ClubScope): Promise<string[]> {
+  const rows = await db
+    .selectFrom('roleGrants')
+    .select('userId')
+    .distinct()
+    .where((builder) => builder.and({ clubId, role: 'admin', isArchived: false }))
+    .where('festivalId', 'is', null)
+    .execute();
+  return rows.map((row) => row.userId);
+}
+
+/** Returns `null` while the festival is unlocked. */
+export async function loadFreeTierUsage(scope: FestivalScope, nowMs: number): Promise<FreeTierUsage | null> {
+  const plans = await loadClubPlans(scope);
+  if (isUnlockedAt(plans, scope.festivalId, nowMs)) return null;
+  return {
+    day: getCalendarDay(nowMs, plans.timeZone),
+    orderIds: await listCountedOrderIds(scope, nowMs, plans.timeZone),
+    adminIds: await listAdminIds(scope),
+  };
+}
+
+/** Returns whether the festival takes no more orders today unless it is unlocked. */
+export async function isFreeLimitReached(scope: FestivalScope, nowMs: number): Promise<boolean> {
+  const plans = await loadClubPlans(scope);
+  if (isUnlockedAt(plans, scope.festivalId, nowMs)) return false;
+  return (await listCountedOrderIds(scope, nowMs, plans.timeZone)).length >= FREE_ORDERS_PER_DAY;
+}
