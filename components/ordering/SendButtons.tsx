@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UnlockPrompt } from '@/components/plans/UnlockPrompt';
 import type { ButtonProps } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
@@ -10,6 +11,9 @@ import { useSendCart } from '@/hooks/ordering/useSendCart';
 import { useLastReceipt } from '@/hooks/receipts/useReceipt';
 import { useCounterSale } from '@/hooks/tables/useCounterSale';
 import { useAction } from '@/hooks/useAction';
+
+/** The screen that follows a sent order. */
+type Destination = 'tables' | 'bill';
 
 interface SendButtonsProps {
   tableNo: number;
@@ -38,9 +42,12 @@ export function SendButtons({ tableNo, isDisabled }: SendButtonsProps): ReactEle
   const sendCart = useSendCart(tableNo);
   const isCounterSale = useCounterSale()?.tableNo === tableNo;
   const isOnline = useFestivalView((view) => view.connection === 'online');
+  const [blockedDestination, setBlockedDestination] = useState<Destination | null>(null);
 
-  const send = useAction(async () => {
-    await sendCart();
+  const sendOrder = useAction(async (destination: Destination) => {
+    if ((await sendCart()) === 'blocked') return setBlockedDestination(destination);
+    setBlockedDestination(null);
+    if (destination === 'bill') return router.dismissTo(`/table/${tableNo}/bill`);
     showToast(
       isOnline
         ? { tone: 'green', message: t('ordering.sent', { tableNo }) }
@@ -48,22 +55,28 @@ export function SendButtons({ tableNo, isDisabled }: SendButtonsProps): ReactEle
     );
     router.dismissTo('/');
   });
-  const sendAndPay = useAction(async () => {
-    await sendCart();
-    router.dismissTo(`/table/${tableNo}/bill`);
-  });
 
   const payButton: ButtonProps = {
     label: t('ordering.sendAndPay'),
     trailingIcon: 'arrow-forward',
     isDisabled,
-    onPress: sendAndPay,
+    onPress: () => sendOrder('bill'),
   };
-  if (isCounterSale)
-    return (
-      <DoubleTapGuard>
-        <CounterSaleButtons payButton={payButton} />
-      </DoubleTapGuard>
-    );
-  return <ButtonRow secondary={{ label: t('ordering.send'), isDisabled, onPress: send }} primary={payButton} />;
+  return (
+    <>
+      {isCounterSale ? (
+        <DoubleTapGuard>
+          <CounterSaleButtons payButton={payButton} />
+        </DoubleTapGuard>
+      ) : (
+        <ButtonRow
+          secondary={{ label: t('ordering.send'), isDisabled, onPress: () => sendOrder('tables') }}
+          primary={payButton}
+        />
+      )}
+      {blockedDestination && (
+        <UnlockPrompt onSend={() => sendOrder(blockedDestination)} onClose={() => setBlockedDestination(null)} />
+      )}
+    </>
+  );
 }

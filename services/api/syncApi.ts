@@ -3,13 +3,13 @@ import type { PullQuery, PullResponse, PushRequest, PushResponse } from '@wimpel
 import type { ApiClient, NodeResponse } from './ApiClient';
 import type { FestivalApi } from './FestivalApi';
 
-/** The results say what happened to each operation, so a push with known or refused ones is no error. */
+/** The results say what happened to each operation, so a push with known, held or refused ones is no error. */
 export function pushOperations(api: ApiClient, body: PushRequest): Promise<PushResponse> {
   return api.request({
     method: 'POST',
     path: '/sync/push',
     body,
-    acceptedStatuses: [403, 409, 422],
+    acceptedStatuses: [402, 403, 409, 422],
     isRepeatable: true,
   });
 }

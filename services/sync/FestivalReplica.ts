@@ -1,3 +1,4 @@
+import { RuleError } from '@wimpel/domain/common/RuleError';
 import { toTimestamp, type Clock } from '@wimpel/domain/common/time';
 import type { Setting } from '@wimpel/domain/settings/setting';
 import { stampRecords } from '@wimpel/domain/sync/operation';
@@ -6,6 +7,7 @@ import { Mutex } from 'async-mutex';
 import { ChangeNotifier } from '@/services/ChangeNotifier';
 import type { CoreAdapters } from '@/types/adapters';
 import type { BuildRecords, ConnectionStatus, FestivalView } from '@/types/festivalView';
+import { getRemainingOrderCount } from '@/utils/planSelectors';
 import { getFestival } from '@/utils/settingSelectors';
 import { buildFestivalView, listOwnGrants, type MemberIdentity } from './buildFestivalView';
 import { createOperation } from './createOperation';
@@ -50,6 +52,10 @@ export class FestivalReplica extends ChangeNotifier {
 
       const records = buildRecords({ ...view, createId, createdAt });
       if (records.length === 0) return [];
+      const hasOrder = records.some(({ type }) => type === 'order');
+      if (hasOrder && getRemainingOrderCount(view, Date.parse(createdAt)) === 0) {
+        throw new RuleError('freeLimitReached', `festival ${festival.id} has no free order left at ${createdAt}`);
+      }
       const operation = createOperation(
         {
           id: createId(),

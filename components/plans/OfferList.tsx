@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Layout';
+import { Notice } from '@/components/ui/Notice';
+import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
+import type { Offers } from '@/hooks/plans/useOffers';
+import type { PlanActions } from '@/hooks/plans/usePlanActions';
+import { getErrorMessage } from '@/utils/getErrorMessage';
+import { OfferCard } from './OfferCard';
+import { PurchaseSummary } from './PurchaseSummary';
+
+const OFFER_CARD_HEIGHT = 108;
+
+interface OfferListProps {
+  offers: Offers;
+  actions: PlanActions;
+}
+
+export function OfferList({ offers, actions }: OfferListProps): ReactElement {
+  const { t } = useTranslation();
+
+  if (offers.error) {
+    return (
+      <Card>
+        <Notice tone="amber" message={getErrorMessage(offers.error, t)} />
+        <Button variant="secondary" label={t('common.retry')} onPress={offers.reloadPrices} />
+      </Card>
+    );
+  }
+  if (!offers.selected) {
+    return (
+      <Skeleton>
+        <SkeletonBlock height={OFFER_CARD_HEIGHT} />
+        <SkeletonBlock height={OFFER_CARD_HEIGHT} />
+      </Skeleton>
+    );
+  }
+  return (
+    <>
+      <Column role="radiogroup" gap="md">
+        {offers.prices.map((price) => (
+          <OfferCard
+            key={price.productId}
+            price={price}
+            isSelected={price === offers.selected}
+            isDisabled={actions.isBusy}
+            onPress={() => {
+              offers.selectPlan(price.productId);
+              actions.clearOutcome();
+            }}
+          />
+        ))}
+      </Column>
+      <PurchaseSummary offers={offers} price={offers.selected} />
+    </>
+  );
+}
