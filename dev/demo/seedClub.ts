@@ -13,6 +13,7 @@ import type { ServerContext } from '@wimpel/server/context';
 import { createFestival } from '@wimpel/server/festivals/createFestival';
 import { getSetting } from '@wimpel/server/settings/settingQueries';
 import { saveSetting } from '@wimpel/server/settings/writeSettings';
+import { grantFakeUnlock } from '../fakes/grantFakeUnlock';
 import { seedMenu, type CategorySeed } from './seedMenu';
 
 const STAFF_ROLES = ['waiter', 'counter', 'cashier'] as const;
@@ -35,7 +36,11 @@ export interface SeededFestival extends SeededClub {
   menu: Menu;
 }
 
-export type FestivalSeed = Pick<Festival, 'name' | 'startDate' | 'endDate'> & Partial<Festival>;
+export type FestivalSeed = Pick<Festival, 'name' | 'startDate' | 'endDate'> &
+  Partial<Festival> & {
+    /** Leaves the festival on the free tier, as it always is when seeded on an on-site node. */
+    isFree?: boolean;
+  };
 
 /** Creates a club with one user per role. */
 export async function seedClub(
@@ -56,11 +61,11 @@ export async function seedClub(
   });
 }
 
-/** Creates a festival with a menu, and gives the club's users their roles at it. */
+/** Creates an unlocked festival with a menu, and gives the club's users their roles at it. */
 export function seedFestival(
   context: ServerContext,
   club: SeededClub,
-  seed: FestivalSeed,
+  { isFree = false, ...seed }: FestivalSeed,
   categories: CategorySeed[],
 ): Promise<SeededFestival> {
   const festivalId = randomUUID();
@@ -68,6 +73,7 @@ export function seedFestival(
     const { name, startDate, endDate } = seed;
     const created = await createFestival(write, { id: festivalId, name, startDate, endDate, mode: 'cloud' });
     const festival = await saveSetting(write, { ...created, ...seed });
+    if (!isFree && context.nodeKind === 'cloud') await grantFakeUnlock(write);
     for (const role of STAFF_ROLES) {
       await saveSetting(write, {
         type: 'roleGrant',

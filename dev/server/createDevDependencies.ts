@@ -1,6 +1,7 @@
 import type { ServerDependencies } from '@wimpel/server/context';
 import { createAddressPolicy } from '@wimpel/server/nodes/addressPolicy';
 import { FakeMailer } from '../fakes/FakeMailer';
+import { fakePurchaseVerifier } from '../fakes/fakePurchases';
 
 export interface DevDependencies extends ServerDependencies {
   mailer: FakeMailer;
@@ -16,6 +17,7 @@ export function createDevDependencies(databaseUrl: string): DevDependencies {
     logLevel: 'warn',
     clock: Date,
     mailer: new FakeMailer(),
+    purchaseVerifiers: { apple: fakePurchaseVerifier },
     legalLinks: { privacyPolicyUrl: 'http://localhost/privacy', imprintUrl: 'http://localhost/imprint' },
     fetchCloud: fetch,
     resolveAllowedAddress: createAddressPolicy(['loopback'], async (name) =>

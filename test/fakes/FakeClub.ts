@@ -9,7 +9,9 @@ import { createOrderEvents } from '@wimpel/domain/sync/events';
 import { stampRecords } from '@wimpel/domain/sync/operation';
 import { EMPTY_ACKNOWLEDGEMENT } from '@wimpel/domain/sync/protocol';
 import { getOrderIds, groupIntoBundles } from '@wimpel/domain/sync/records';
+import { EMPTY_TOTALS } from '@wimpel/domain/sync/totals';
 import { sortBy } from 'es-toolkit';
+import { FakePlans } from './FakePlans';
 
 export class FakeHttpError extends Error {
   constructor(code, field) {
@@ -29,6 +31,7 @@ export class FakeClub {
   settings = new Map();
   operations = new Map();
   changes = [];
+  plans = new FakePlans(this);
 
   constructor({ email, password, clubName }, { nodeId, emitter }) {
     const [clubId, userId] = [randomUUID(), randomUUID()];
@@ -70,9 +73,10 @@ export class FakeClub {
     });
     const results = operations.map((operation) => {
       const isKnown = this.operations.has(operation.id);
+      const isOverLimit = !isKnown && this.plans.holdIfOverLimit(operation);
       if (!isKnown) this.bookOperation(operation);
       const { refusal, flags } = this.operations.get(operation.id);
-      return { operationId: operation.id, isKnown, refusal, flags };
+      return { operationId: operation.id, isKnown, refusal, flags, ...(isOverLimit && { isOverLimit }) };
     });
     return { results, acknowledged: this.getAcknowledgement(request.registerId) };
   }
@@ -89,7 +93,7 @@ export class FakeClub {
       cursor: this.changes.at(-1).id,
       version: this.changes.length,
       hasMore: false,
-      totals: null,
+      totals: changes.length > 0 ? { ...EMPTY_TOTALS, freeTier: this.plans.getUsage(festivalId) } : null,
       nodeTime: toTimestamp(Date.now()),
       acknowledged: this.getAcknowledgement(registerId),
       settings: [...changedSettings].filter((setting) => [null, festivalId].includes(setting.festivalId)),

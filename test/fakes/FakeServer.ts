@@ -70,11 +70,14 @@ export class FakeServer {
   handleClubRequest(club, route, input) {
     if (route === 'GET /me') return club.account;
     if (route === 'GET /festivals')
-      return club.listSettings('festival').map((festival) => ({ ...festival, roles: ['admin'] }));
+      return club
+        .listSettings('festival')
+        .map((festival) => ({ ...festival, ...club.plans.getUnlockFields(festival.id), roles: ['admin'] }));
     if (route === 'POST /festivals') {
       const { id = randomUUID(), ...fields } = parseInput(createFestivalRequestSchema, input);
       return club.saveSetting({ ...FESTIVAL_DEFAULTS, ...fields, type: 'festival', id, festivalId: id });
     }
+    if (route === 'POST /purchases') return club.plans.redeemPurchase(input);
     if (route === 'POST /sync/push') return club.push(parseInput(pushRequestSchema, input));
     if (route === 'GET /sync/pull') {
       const nodes = [{ nodeId: this.nodeId, kind: 'cloud', url: this.url }];
@@ -83,6 +86,7 @@ export class FakeServer {
 
     const [, festivalId, collection, id] = /^PUT \/festivals\/([^/]+)\/([^/]+)\/?(.*)$/.exec(route) ?? [];
     if (!club.hasFestival(festivalId)) throw new FakeHttpError('notFound');
+    if (collection === 'unlock') return club.plans.unlockFestival(festivalId, input.entitlementId);
     if (collection === 'categories') {
       return club.saveSetting({
         ...parseInput(categoryRequestSchema, input),

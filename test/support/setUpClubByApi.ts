@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { ScriptedRegister } from '@/dev/demo/ScriptedRegister';
+import { createFakeProof } from '@/dev/fakes/fakePurchases';
 import { getClub } from '@/utils/settingSelectors';
 import { createHttpClient } from './httpClient';
 import { TestDevice } from './TestDevice';
@@ -15,8 +16,14 @@ const MENU = [
   },
 ];
 
+async function unlockFestival(http, festivalId) {
+  const { clubId } = (await http.get('/me')).body;
+  const { body: entitlement } = await http.post('/purchases', createFakeProof('annual_plan', clubId));
+  await http.put(`/festivals/${festivalId}/unlock`, { entitlementId: entitlement.id });
+}
+
 /** Registers a club with a festival and two articles through routes that the real and the fake server share. */
-export async function setUpClubByApi(server) {
+export async function setUpClubByApi(server, { isFree = false } = {}) {
   const credentials = { email: `${randomUUID()}@club.example`, password: 'test-password' };
   const { body: tokens } = await createHttpClient(server).post('/auth/register', {
     ...credentials,
@@ -31,6 +38,7 @@ export async function setUpClubByApi(server) {
     mode: 'cloud',
   });
   const festivalId = festival.id;
+  if (!isFree) await unlockFestival(http, festivalId);
 
   for (const { category, article } of MENU) {
     const categoryId = randomUUID();
@@ -51,5 +59,14 @@ export async function setUpClubByApi(server) {
     { festival, festivalId, userIds, menu: view.menu, club: getClub(view.settings) },
     'admin',
   );
-  return { credentials, tokens, http, festivalId, menu: view.menu, register, startDevice };
+  return {
+    credentials,
+    tokens,
+    http,
+    festivalId,
+    menu: view.menu,
+    register,
+    startDevice,
+    unlockFestival: () => unlockFestival(http, festivalId),
+  };
 }

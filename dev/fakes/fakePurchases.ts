@@ -1,0 +1,20 @@
+import type { Plan, PurchaseProof } from '@wimpel/domain/plans/entitlement';
+import type { PurchaseVerifier, VerifiedPurchase } from '@wimpel/server/plans/PurchaseVerifier';
+import { v4 as createUuid } from 'uuid';
+
+/** The token is the purchase itself, as unsigned JSON. */
+export function createFakeProof(plan: Plan, clubId: string, transactionId = createUuid()): PurchaseProof {
+  const purchase: VerifiedPurchase = {
+    transactionId,
+    productId: plan,
+    clubId,
+    purchasedAtMs: Date.now(),
+    state: 'purchased',
+    isSandbox: true,
+  };
+  return { store: 'apple', plan, token: JSON.stringify(purchase) };
+}
+
+export const fakePurchaseVerifier: PurchaseVerifier = {
+  verifyPurchase: async ({ token }) => JSON.parse(token) as VerifiedPurchase,
+};
