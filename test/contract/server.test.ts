@@ -41,6 +41,30 @@ describe.each([
     return events;
   }
 
+  describe('free tier', () => {
+    beforeEach(async () => {
+      club = await setUpClubByApi(server, { isFree: true });
+      range(50).forEach(takeOrder);
+      await push();
+      takeOrder();
+    });
+
+    const countHeldOrders = async () => (await club.startDevice()).view.orders.filter(({ isHeld }) => isHeld).length;
+
+    it('answers 402 for the 51st order of a day, and holds it', async () => {
+      expect(await push()).toMatchObject({ status: 402, body: { acknowledged: { sequence: 51 } } });
+      expect(await countHeldOrders()).toBe(1);
+    });
+
+    it('releases a held order when the festival is unlocked', async () => {
+      await push();
+
+      await club.unlockFestival();
+
+      expect(await countHeldOrders()).toBe(0);
+    });
+  });
+
   describe('accounts', () => {
     it('signs in regardless of the letter case and outer spaces of the e-mail address', async () => {
       const { body } = await anonymous.post('/auth/login', {
