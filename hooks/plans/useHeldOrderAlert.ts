@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/contexts/AppContext';
 import { useFestivalContext } from '@/contexts/FestivalContext';
@@ -17,13 +17,11 @@ export function useHeldOrderAlert(): void {
   );
   const previousCount = useRef(heldCount);
 
-  const showAlert = useEffectEvent(() => {
-    adapters.playHaptic('error');
-    showToast({ tone: 'red', message: t('plans.heldAlert') });
-  });
-
   useEffect(() => {
-    if (heldCount > previousCount.current) showAlert();
+    if (heldCount > previousCount.current) {
+      adapters.playHaptic('error');
+      showToast({ tone: 'red', message: t('plans.heldAlert') });
+    }
     previousCount.current = heldCount;
-  }, [heldCount]);
+  }, [adapters, heldCount, showToast, t]);
 }

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/contexts/AppContext';
 import { useShowToast } from '@/contexts/ToastContext';
@@ -14,7 +14,7 @@ export function usePurchaseRecovery(): void {
   const isAdmin = usePermission('administer');
   const isOnline = useFestivalView((view) => view.connection === 'online');
 
-  const completePurchases = useEffectEvent(async () => {
+  const completePurchases = useCallback(async () => {
     try {
       const granted = await service.completePurchases();
       if (granted.length > 0) showToast({ tone: 'green', message: t('plans.purchaseCompleted') });
@@ -22,11 +22,11 @@ export function usePurchaseRecovery(): void {
       // The store keeps the purchase for the next attempt.
       console.warn('completePurchases failed', error);
     }
-  });
+  }, [service, showToast, t]);
 
   useEffect(() => {
     if (!isAdmin || !isOnline) return;
     void completePurchases();
     return entitlements.subscribe(() => void completePurchases());
-  }, [entitlements, isAdmin, isOnline]);
+  }, [completePurchases, entitlements, isAdmin, isOnline]);
 }

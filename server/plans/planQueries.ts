@@ -4,6 +4,7 @@ import type { Entitlement } from '@wimpel/domain/plans/entitlement';
 import { FREE_ORDERS_PER_DAY, isUnlockedAt, type ClubPlans, type FreeTierUsage } from '@wimpel/domain/plans/freeTier';
 import { omit } from 'es-toolkit';
 import type { ClubScope, FestivalScope } from '../database/tables';
+import { listAdminIds } from '../team/roleGrants';
 
 /** One statement, because every push with an order runs it. Refunded entitlements are included. */
 export async function loadClubPlans({ db, clubId }: ClubScope): Promise<ClubPlans> {
@@ -38,17 +39,6 @@ export async function listCountedOrderIds(
     .limit(FREE_ORDERS_PER_DAY)
     .execute();
   return rows.map((row) => row.id);
-}
-
-async function listAdminIds({ db, clubId }: ClubScope): Promise<string[]> {
-  const rows = await db
-    .selectFrom('roleGrants')
-    .select('userId')
-    .distinct()
-    .where((builder) => builder.and({ clubId, role: 'admin', isArchived: false }))
-    .where('festivalId', 'is', null)
-    .execute();
-  return rows.map((row) => row.userId);
 }
 
 /** Returns `null` while the festival is unlocked. */

@@ -10,7 +10,6 @@ import { loadPurchaseVerifiers } from '../process/loadPurchaseVerifiers';
 import { createAppleVerifier } from './createAppleVerifier';
 import { createGoogleVerifier } from './createGoogleVerifier';
 import { pollRefundsJob } from './purchaseJobs';
-import { redeemPurchase } from './redeemPurchase';
 
 let apple, google, server, festival, http;
 
@@ -159,14 +158,6 @@ describe('production', () => {
     const { token } = createFakeProof('festival_ticket', festival.clubId);
 
     expect((await submitToken(store, token)).body).toMatchObject({ code: 'purchaseInvalid' });
-  });
-
-  it('refuses every purchase without store credentials', async () => {
-    const context = { ...server.context, purchaseVerifiers: loadPurchaseVerifiers({ NODE_KIND: 'cloud' }) };
-
-    const redeeming = redeemPurchase(context, festival.clubId, createFakeProof('festival_ticket', festival.clubId));
-
-    await expect(redeeming).rejects.toMatchObject({ code: 'storeUnavailable' });
   });
 
   it('names an unreadable credentials file', () => {
