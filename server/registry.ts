@@ -9,6 +9,8 @@ import type { HttpApp } from './http/createHttpApp';
 import type { Job } from './jobs/defineJob';
 import { registerMenuRoutes } from './menu/menuRoutes';
 import { registerHealthRoute } from './nodes/healthRoute';
+import { registerPlanRoutes } from './plans/planRoutes';
+import { consumePurchaseJob, pollRefundsJob } from './plans/purchaseJobs';
 import { registerDeletionPageRoutes } from './profile/deletionPageRoutes';
 import { registerProfileRoutes } from './profile/profileRoutes';
 import { registerNodeRoutes } from './nodes/nodeRoutes';
@@ -33,6 +35,7 @@ export const ROUTE_REGISTRARS: ((app: HttpApp, context: ServerContext) => void)[
   registerInvitationRoutes,
   registerJoinRoutes,
   registerFestivalRoutes,
+  registerPlanRoutes,
   registerMenuRoutes,
   registerServingRoutes,
   registerStockRoutes,
@@ -43,4 +46,4 @@ export const ROUTE_REGISTRARS: ((app: HttpApp, context: ServerContext) => void)[
   registerVoucherRoutes,
 ];
 
-export const JOBS: Job[] = [sendResetCodeJob, sendInvitationJob];
+export const JOBS: Job[] = [sendResetCodeJob, sendInvitationJob, consumePurchaseJob, pollRefundsJob];

@@ -2,6 +2,7 @@ import type { CreateId } from '@wimpel/domain/common/schemas';
 import type { Clock } from '@wimpel/domain/common/time';
 import type { FestivalEvent } from '@wimpel/domain/sync/events';
 import type { ComponentType } from 'react';
+import type { Entitlements } from './entitlements';
 
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -75,6 +76,7 @@ export interface Adapters extends CoreAdapters {
   DatePicker: ComponentType<DatePickerProps>;
   /** Fills its parent, and asks for the camera permission when it is mounted. */
   QrCamera: ComponentType<QrCameraProps>;
+  entitlements: Entitlements;
   openSystemSettings: () => void;
   sharePdf: (document: PdfDocument) => Promise<void>;
   shareFile: (file: SharedFile) => Promise<void>;

@@ -5,6 +5,7 @@ import { ExpensesAdminRow } from '@/components/expenses/ExpensesAdminRow';
 import { DetailsAdminRow, ModulesAdminRow, StatusAdminRow } from '@/components/festivals/FestivalAdminRows';
 import { ArchiveAdminRow, ArticlesAdminRow, CategoriesAdminRow } from '@/components/menu/MenuAdminRows';
 import { ConnectionAdminRow } from '@/components/nodes/ConnectionAdminRow';
+import { PlanAdminRow } from '@/components/plans/PlanAdminRow';
 import { OwnConsumptionAdminRow, RecipesAdminRow, StockAdminRow } from '@/components/stock/StockAdminRows';
 import { TeamAdminRow } from '@/components/team/TeamAdminRow';
 import { VouchersAdminRow } from '@/components/vouchers/VouchersAdminRow';
@@ -44,7 +45,7 @@ export function AdminSections(): ReactElement {
           { component: ExpensesAdminRow },
         ]}
       />
-      <AdminSection title={t('admin.club')} rows={[{ component: ClubAdminRow }]} />
+      <AdminSection title={t('admin.club')} rows={[{ component: ClubAdminRow }, { component: PlanAdminRow }]} />
     </>
   );
 }

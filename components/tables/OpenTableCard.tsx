@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import type { Tone } from '@/constants/theme';
 import { TONE_BY_URGENCY } from '@/constants/urgencyTones';
+import { useHasHeldLine } from '@/hooks/plans/usePlanStatus';
 import type { TableSummary } from '@/hooks/tables/useOpenTables';
 import { useFormatMoney } from '@/hooks/useLanguage';
 
@@ -20,9 +21,11 @@ interface OpenTableCardProps {
 
 function getStatus(
   { hasCart, lines, pendingSince }: TableSummary,
+  isHeld: boolean,
   nowMs: number,
   t: TFunction,
 ): { label: string; tone: Tone } {
+  if (isHeld) return { label: t('plans.heldBadge'), tone: 'red' };
   if (hasCart) return { label: t('tables.draft'), tone: 'violet' };
   if (lines.some((line) => line.isUnsent)) return { label: t('tables.queued'), tone: 'amber' };
   if (!pendingSince) return { label: t('tables.served'), tone: 'green' };
@@ -33,7 +36,7 @@ function getStatus(
 export function OpenTableCard({ table, nowMs, isSelected, onPress }: OpenTableCardProps): ReactElement {
   const { t } = useTranslation();
   const amount = useFormatMoney()(table.dueCents);
-  const status = getStatus(table, nowMs, t);
+  const status = getStatus(table, useHasHeldLine(table.lines), nowMs, t);
 
   return (
     <Tile

@@ -13,7 +13,7 @@ function playNewOrderSound(): void {
   new Audio(Asset.fromModule(require('@/assets/sounds/new-order.wav')).uri).play().catch(noop);
 }
 
-export function createBrowserAdapters(serverUrl: string): Adapters {
+export function createBrowserAdapters(serverUrl: string): Omit<Adapters, 'entitlements'> {
   return {
     serverUrl,
     storage: createBrowserStorage('storage'),

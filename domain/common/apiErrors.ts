@@ -18,9 +18,16 @@ export const API_ERROR_STATUS = {
   voucherCodeTaken: 409,
   nodeHasClub: 409,
   clubExists: 409,
+  entitlementUsed: 409,
+  annualLimitReached: 409,
+  upgradeUnavailable: 409,
+  purchasePending: 409,
   unknownCursor: 410,
   payloadTooLarge: 413,
   wrongNode: 421,
+  purchaseInvalid: 422,
+  purchaseForeign: 422,
+  purchaseRevoked: 422,
   addressNotAllowed: 422,
   tooManyArticles: 422,
   tooManyVouchers: 422,
@@ -29,6 +36,7 @@ export const API_ERROR_STATUS = {
   internal: 500,
   mailUnavailable: 501,
   notReplicated: 503,
+  storeUnavailable: 503,
 } as const;
 
 export type ApiErrorCode = keyof typeof API_ERROR_STATUS;

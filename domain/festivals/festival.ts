@@ -3,6 +3,7 @@ import { addressSchema } from '../accounts/accountSettings';
 import { languageSchema } from '../accounts/authSchemas';
 import type { Role } from '../accounts/permissions';
 import { dateSchema, idSchema, nameSchema, timestampSchema } from '../common/schemas';
+import type { UnlockFields } from '../plans/unlock';
 import { festivalSettingSchema } from '../settings/settingBase';
 
 export const MAX_CUTOFF_HOUR = 12;
@@ -67,7 +68,7 @@ export type EditFestivalRequest = z.infer<typeof editFestivalRequestSchema>;
 export type ModuleRequest = z.infer<typeof moduleRequestSchema>;
 
 /** An element of `GET /festivals`. */
-export type FestivalListItem = Festival & { roles: Role[] };
+export type FestivalListItem = Festival & UnlockFields & { roles: Role[] };
 
 export const FESTIVAL_DEFAULTS = {
   status: 'planned',

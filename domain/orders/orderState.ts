@@ -43,6 +43,10 @@ export interface OrderState {
   status: OrderStatus;
   /** The order stays off boards and printers for now. */
   isHeld: boolean;
+  /** The order is held because it arrived beyond the free limit. */
+  isOverLimit: boolean;
+  /** When the order counts toward the free limit, or `null` for an unpaid guest order. */
+  countedAt: string | null;
   dueCents: number;
   lastRecordAt: string;
 }

@@ -11,6 +11,7 @@ import { expenseSchema } from '../expenses/expense';
 import { festivalSchema } from '../festivals/festival';
 import { articleSchema, categorySchema, clusterSchema, menuOrderSchema, soldOutFlagSchema } from '../menu/menuSettings';
 import { nodePairingSchema } from '../nodes/pairing';
+import { entitlementSchema } from '../plans/entitlement';
 import { servingFilterSchema } from '../serving/servingFilter';
 import { invitationSchema } from '../team/invitation';
 import { promotionSchema } from '../vouchers/promotion';
@@ -23,6 +24,7 @@ export const settingSchema = z.discriminatedUnion('type', [
   roleGrantSchema,
   tokenRevocationSchema,
   invitationSchema,
+  entitlementSchema,
   festivalSchema,
   categorySchema,
   clusterSchema,

@@ -46,6 +46,9 @@ export function getRecordRequirements(
     case 'lineReplacement':
     case 'tableMove':
       return { permission: 'takeOrders', modules: [] };
+    case 'orderHold':
+    case 'orderRelease':
+      return { permission: null, modules: [] };
     case 'cancellation':
       return { permission: record.kind === 'writeOff' ? 'manageCash' : 'takeOrders', modules: [] };
     case 'delivery': {

@@ -14,6 +14,7 @@ const AUDIENCE_BY_TYPE: Record<SettingType, Permission | 'owner' | 'none'> = {
   roleGrant: 'owner',
   tokenRevocation: 'none',
   invitation: 'none',
+  entitlement: 'viewFestival',
   festival: 'viewFestival',
   category: 'viewFestival',
   cluster: 'viewFestival',

@@ -9,6 +9,7 @@ import {
   orderSchema,
   tableMoveSchema,
 } from '../orders/orderRecords';
+import { orderHoldSchema, orderReleaseSchema } from '../plans/holdRecords';
 import { receiptSchema } from '../receipts/receipt';
 import { reviewSchema } from '../review/reviewItem';
 import { cashBookEntrySchema, shiftClosingSchema, shiftOpeningSchema } from '../shifts/shiftRecords';
@@ -21,6 +22,8 @@ export const recordSchema = z.discriminatedUnion('type', [
   deliveryUndoSchema,
   cancellationSchema,
   tableMoveSchema,
+  orderHoldSchema,
+  orderReleaseSchema,
   receiptSchema,
   shiftOpeningSchema,
   shiftClosingSchema,

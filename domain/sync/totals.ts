@@ -1,9 +1,12 @@
+import type { FreeTierUsage } from '../plans/freeTier';
 import type { PromotionUsage } from '../vouchers/voucherUses';
 import type { StockLevels } from '../stock/stockLevels';
 
 /** Sums over the whole festival, which a device cannot derive from its open orders. */
 export interface FestivalTotals {
   depositOutstandingCents: number;
+  /** `null` while the festival is unlocked. */
+  freeTier: FreeTierUsage | null;
   usageByPromotionId: Record<string, PromotionUsage>;
   /** The shifts that were closed on another device than their own. */
   remotelyClosedShiftIds: string[];
@@ -13,6 +16,7 @@ export interface FestivalTotals {
 
 export const EMPTY_TOTALS: FestivalTotals = {
   depositOutstandingCents: 0,
+  freeTier: null,
   usageByPromotionId: {},
   remotelyClosedShiftIds: [],
   stock: {},

@@ -32,6 +32,8 @@ export const sync: typeof en.sync = {
   orderForTable: 'Bestellung für Tisch {{tableNo}}',
   recordTypes: {
     order: 'Bestellung',
+    orderHold: 'Bestellung gestoppt',
+    orderRelease: 'Bestellung freigegeben',
     lineReplacement: 'Geänderte Bestellung',
     delivery: 'Ausgegeben',
     deliveryUndo: 'Haken zurückgenommen',

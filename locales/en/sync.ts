@@ -30,6 +30,8 @@ export const sync = {
   orderForTable: 'Order for table {{tableNo}}',
   recordTypes: {
     order: 'Order',
+    orderHold: 'Order held',
+    orderRelease: 'Order released',
     lineReplacement: 'Changed order',
     delivery: 'Delivered',
     deliveryUndo: 'Tick undone',

@@ -19,7 +19,9 @@ import { listFestivals } from './listFestivals';
 import { setFestivalStatus } from './setFestivalStatus';
 
 export function registerFestivalRoutes(app: HttpApp, context: ServerContext): void {
-  app.get('/festivals', { config: { access: 'signedIn' } }, (request) => listFestivals(getUser(request)));
+  app.get('/festivals', { config: { access: 'signedIn' } }, (request) =>
+    listFestivals(getUser(request), context.clock.now()),
+  );
 
   app.post(
     '/festivals',

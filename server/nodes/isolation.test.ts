@@ -125,6 +125,18 @@ it('ignores a cloud-only setting from an on-site node', async ({ nodes, hybrid: 
   expect(await cloud.listRows('nodePairings')).toEqual(expected);
 });
 
+it('cannot grant an unlock', async ({ nodes }) => {
+  const { cloud } = await nodes.createPairedFestival({ isFree: true });
+  const ticket = await cloud.buyPlan('festival_ticket');
+  const period = { startDate: '2000-01-01', endDate: '2999-01-01' };
+  const activated = { ...ticket, period, festivalIds: [cloud.festivalId], updatedAt: LATER };
+  const settings = [activated, { ...activated, id: randomUUID() }];
+
+  expect(await sendPage(nodes, cloud.clubId, { settings })).toMatchObject({ status: 200 });
+
+  expect(await cloud.listRows('entitlements')).toMatchObject([{ id: ticket.id, period: null }]);
+});
+
 it('ignores a password hash with an excessive cost', async ({ nodes, hybrid: { cloud } }) => {
   const loadCredential = () =>
     findSetting({ db: nodes.cloud.context.db, clubId: cloud.clubId }, 'credential', cloud.userIds.admin);

@@ -9,7 +9,7 @@ export async function projectOrders({ db, clubId, festivalId, orders }: Booking)
     clubId,
     festivalId,
     ...pick(state.order, ['id', 'registerId', 'tableNo', 'visitId', 'createdAt', 'source', 'guestCode']),
-    ...pick(state, ['status', 'dueCents', 'lastRecordAt']),
+    ...pick(state, ['status', 'dueCents', 'lastRecordAt', 'countedAt', 'isOverLimit']),
     createdBy: state.order.authorId,
     isComplete: isOrderComplete(state),
   }));

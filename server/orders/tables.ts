@@ -36,6 +36,8 @@ interface OrderRow
   createdBy: string | null;
   createdAt: string;
   isComplete: boolean;
+  countedAt: string | null;
+  isOverLimit: boolean;
 }
 
 export interface OrderTables {

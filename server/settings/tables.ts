@@ -7,6 +7,7 @@ export const TABLE_BY_SETTING_TYPE = {
   roleGrant: 'roleGrants',
   tokenRevocation: 'tokenRevocations',
   invitation: 'invitations',
+  entitlement: 'entitlements',
   festival: 'festivals',
   category: 'categories',
   cluster: 'clusters',

@@ -21,7 +21,7 @@ export async function listActiveGrants(scope: ClubScope, userId: string): Promis
   );
 }
 
-export async function isLastAdmin({ db, clubId }: ClubScope, userId: string): Promise<boolean> {
+export async function listAdminIds({ db, clubId }: ClubScope): Promise<string[]> {
   const admins = await db
     .selectFrom('roleGrants')
     .select('userId')
@@ -29,7 +29,12 @@ export async function isLastAdmin({ db, clubId }: ClubScope, userId: string): Pr
     .where((builder) => builder.and({ clubId, role: 'admin', isArchived: false }))
     .where('festivalId', 'is', null)
     .execute();
-  return admins.length === 1 && admins[0]?.userId === userId;
+  return admins.map((admin) => admin.userId);
+}
+
+export async function isLastAdmin(scope: ClubScope, userId: string): Promise<boolean> {
+  const adminIds = await listAdminIds(scope);
+  return adminIds.length === 1 && adminIds[0] === userId;
 }
 
 /** Grants `admin` for the whole club and any other role for the festival. */

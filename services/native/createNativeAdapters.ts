@@ -4,6 +4,7 @@ import { openSettings } from 'expo-linking';
 import { Share } from 'react-native';
 import { connectSocket } from '@/services/sync/connectSocket';
 import type { Adapters } from '@/types/adapters';
+import { createStoreEntitlements } from './createStoreEntitlements';
 import { shareFile, sharePdf } from './documentSharing';
 import { keepScreenAwake, playHaptic, playNewOrderSound } from './feedback';
 import { NativeDatePicker } from './NativeDatePicker';
@@ -22,6 +23,7 @@ export function createNativeAdapters(serverUrl: string): Adapters {
     createId: () => randomUUID().toLowerCase(),
     DatePicker: NativeDatePicker,
     QrCamera: NativeQrCamera,
+    entitlements: createStoreEntitlements(),
     openSystemSettings: () => void openSettings(),
     sharePdf,
     shareFile,

@@ -44,6 +44,11 @@ export const EXPECTED_CALLERS = {
   'PUT /festivals/:festivalId/modules': ADMIN,
   'POST /festivals/:festivalId/template': ADMIN,
 
+  'GET /stores': ANY_CLUB_ADMIN,
+  'POST /purchases': ANY_CLUB_ADMIN,
+  'PUT /festivals/:festivalId/unlock': ADMIN,
+  'POST /stores/apple/notifications': EVERYONE,
+
   'PUT /festivals/:festivalId/categories/:id': ADMIN,
   'PUT /festivals/:festivalId/clusters/:id': ADMIN,
   'PUT /festivals/:festivalId/articles/:id': ADMIN,

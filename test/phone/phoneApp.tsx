@@ -4,6 +4,7 @@ import { act, renderRouter, screen } from 'expo-router/testing-library';
 import { AppBootstrap } from '@/components/shell/AppBootstrap';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/components/ui/DoubleTapGuard';
 import { createAppLoader } from '@/contexts/AppContext';
+import { createFakeEntitlements } from '@/dev/fakes/createFakeEntitlements';
 import { createCoreAdapters } from '../support/TestDevice';
 
 export function createPhoneAdapters(server) {
@@ -15,6 +16,7 @@ export function createPhoneAdapters(server) {
       adapters.isOffline ? Promise.reject(new Error('Network request failed')) : coreAdapters.fetch(url, init),
     DatePicker: () => null,
     QrCamera: () => null,
+    entitlements: createFakeEntitlements(coreAdapters),
     openSystemSettings: jest.fn(),
     sharePdf: jest.fn(),
     shareFile: jest.fn(),

@@ -4,6 +4,7 @@ import { isOrderComplete, isOrderExpired } from '@wimpel/domain/orders/orderStat
 import { filterRecords, groupIntoBundles } from '@wimpel/domain/sync/records';
 import { groupBy, pick, range, sortBy, sumBy } from 'es-toolkit';
 import { getReplicatedData } from '../support/replicatedData';
+import { PLAN_INVARIANTS } from './plans';
 
 function listIds(items) {
   return items.map(({ id }) => id).sort();
@@ -84,6 +85,8 @@ export const INVARIANTS = {
     );
     for (const { view } of devices) assert.deepEqual(summarizeOpenOrders(view.orders, nowMs), expected);
   },
+
+  ...PLAN_INVARIANTS,
 
   'devices show the nodes’ prices': ({ tables, devices }) => {
     for (const { view } of devices) {

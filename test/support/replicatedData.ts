@@ -11,6 +11,7 @@ const NODE_LOCAL_TABLES = [
   'pairing_codes',
   'peer_states',
   'reset_codes',
+  'store_purchases',
 ];
 
 /** An operation that reached both nodes directly has an arrival time on each. */

@@ -4,6 +4,7 @@ import { groupBy, isEqual } from 'es-toolkit';
 import { countOwnChangesAfter, type LogPosition } from '../../changes/changeQueries';
 import { runClubWrite } from '../../changes/runClubWrite';
 import type { ServerContext } from '../../context';
+import { releaseOrdersAfterMerge } from '../../plans/releaseHeldOrders';
 import { bookOperations } from '../../sync/bookOperations';
 import { listDeviceContacts, mergeDeviceContacts } from '../deviceContacts';
 import { findPeerState, updatePeerState, type Peer } from '../peerQueries';
@@ -48,6 +49,7 @@ async function mergePage(context: ServerContext, peer: Peer, page: ChangePage): 
     )) {
       await bookOperations({ ...write, festivalId }, operations);
     }
+    await releaseOrdersAfterMerge(write, page);
     await updatePeerState(write.db, peer, { received: page.until });
   });
 }
