@@ -1,18 +1,18 @@
 import { getOrderIds, type ImmutableRecord, type OrderBundle, type RecordType } from './records';
 
-export const ORDER_EVENT_NAMES = ['order:created', 'order:updated', 'line:delivered', 'slip:failed'] as const;
+export const ORDER_EVENT_NAMES = ['order:created', 'order:updated', 'line:delivered'] as const;
 
 export type OrderEventName = (typeof ORDER_EVENT_NAMES)[number];
 
 export interface EventPayload {
   /** The club version after the commit. */
   version: number;
-  /** All records of each changed order. Empty for `needed:changed` and `settings:changed`. */
+  /** All records of each changed order. Empty unless the event is one of `ORDER_EVENT_NAMES`. */
   orders: OrderBundle[];
 }
 
 export interface FestivalEvent {
-  name: OrderEventName | 'needed:changed' | 'settings:changed';
+  name: OrderEventName | 'needed:changed' | 'settings:changed' | 'slip:failed';
   payload: EventPayload;
 }
 
@@ -37,6 +37,9 @@ export function createOrderEvents(
   }
   if (newRecords.some((record) => TYPES_THAT_CHANGE_NEEDED.includes(record.type))) {
     events.push({ name: 'needed:changed', payload: { version, orders: [] } });
+  }
+  if (newRecords.some((record) => record.type === 'slipResult' && record.outcome === 'failed')) {
+    events.push({ name: 'slip:failed', payload: { version, orders: [] } });
   }
   return events;
 }
