@@ -1,0 +1,48 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { runFestivalWrite } from '@wimpel/server/changes/runFestivalWrite';
+import { claimJob } from '@wimpel/server/printing/claimJob';
+import { listAvailableJobs } from '@wimpel/server/printing/jobQueue';
+import { reportAttempt } from '@wimpel/server/printing/reportAttempt';
+import { savePrinterSetting } from '../support/printingFixtures';
+
+const ATTEMPT_RESULTS = [
+  { outcome: 'printed' },
+  { outcome: 'failed', cause: 'paperOut', mayHavePrinted: false },
+  { outcome: 'failed', cause: 'connectionLost', mayHavePrinted: true },
+];
+
+/** The simulated nodes never listen, so nothing connects to this printer. */
+export function addSimulatedPrinter({ context }, festival) {
+  return runFestivalWrite(context, festival, (write) =>
+    savePrinterSetting(write, festival.menu, { port: 1, isPaperOnly: true }),
+  );
+}
+
+export const PRINTING_ACTIONS = {
+  attemptSlip: {
+    weight: 12,
+    async run({ random }, _device, { context }) {
+      const result = random.drawItem(ATTEMPT_RESULTS);
+      const [job] = await listAvailableJobs(context);
+      const claimed = job && (await claimJob(context, job, randomUUID()));
+      if (claimed) await reportAttempt(context, job, { ...claimed, result });
+    },
+  },
+};
+
+export const PRINTING_INVARIANTS = {
+  'every order for the grill has one order slip': ({ tables }) => {
+    const grillOrders = tables.records.filter(
+      ({ type, body }) => type === 'order' && body.lines[0].categoryName === 'Grill',
+    );
+    const orderSlips = tables.slips.filter((row) => row.content.kind === 'order');
+    assert.deepEqual(orderSlips.map((row) => row.order_id).sort(), grillOrders.map((row) => row.id).sort());
+  },
+  'exactly the pending slips are queued': ({ tables, onSiteTables }) => {
+    for (const { slips, print_jobs: jobs } of [tables, onSiteTables]) {
+      const pendingIds = slips.filter((row) => row.state === 'pending').map((row) => row.id);
+      assert.deepEqual(jobs.map((row) => row.slip_id).sort(), pendingIds.sort());
+    }
+  },
+};
