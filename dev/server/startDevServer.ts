@@ -1,6 +1,7 @@
 import { createServer, type Server } from '@wimpel/server/createServer';
 import demoAccounts from '../demo-accounts.json';
 import { seedDemoClub } from '../demo/seedDemoClub';
+import { startDemoPrinters } from '../demo/startDemoPrinters';
 import { FakeMailer } from '../fakes/FakeMailer';
 import { createDevDependencies } from './createDevDependencies';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases';
@@ -14,11 +15,17 @@ export async function startDevServer(databaseUrl = DEV_DATABASE_URL): Promise<Se
     mailer: new FakeMailer(({ to, subject, text }) => console.log(`\nE-mail to ${to}: ${subject}\n${text}\n`)),
   });
   await seedDemoClub(server.context);
+  const printers = await startDemoPrinters(server.context);
   // All interfaces, so that a phone in the same Wi-Fi reaches it.
   await server.app.listen({ host: '0.0.0.0', port: DEV_SERVER_PORT });
 
   console.log(`\nServer: http://localhost:${DEV_SERVER_PORT}\nLogins:`);
   for (const { role, email, password } of demoAccounts)
     console.log(`  ${role.padEnd(8)} ${email.padEnd(26)} ${password}`);
-  return server;
+
+  async function close(): Promise<void> {
+    await server.close();
+    for (const printer of printers) await printer.stop();
+  }
+  return { ...server, close };
 }
