@@ -1,0 +1,1 @@
+export { PrinterListScreen as default } from '@/components/printing/PrinterListScreen';

@@ -1,0 +1,1 @@
+export { PrinterFormScreen as default } from '@/components/printing/PrinterFormScreen';

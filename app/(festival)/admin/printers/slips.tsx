@@ -1,0 +1,1 @@
+export { SlipListScreen as default } from '@/components/printing/SlipListScreen';
