@@ -7,12 +7,14 @@ test.use({ festivalOptions: { menu: DEMO_MENU } });
 async function seedFailure(festival, printing) {
   const grill = await printing.addPrinter(festival, { mode: 'paperOut', isPaperOnly: true });
   await printing.addPrinter(festival, { name: 'Theke', categoryNames: ['Bier & Wein', 'Alkoholfrei'] });
-  await festival.bookOrder(14, [
+  const register = festival.createRegister('cashier');
+  register.takeOrder(Date.now(), 14, [
     [2, 'Bratwurst', { note: 'Ohne Senf' }],
     [1, 'Pommes', { takeAway: true }],
     [3, 'Helles'],
     [1, 'Kaffee'],
   ]);
+  await festival.bookRegisters(register);
   return grill;
 }
 
@@ -24,8 +26,9 @@ test('failure notice', async ({ openAppAs, festival, printing }) => {
   await captureState(app, 'print-banner');
   await app.press('Print from this device');
   await app.getByRole('switch', 'Print from this device').click();
-  await captureState(app, 'print-relay');
-  await app.press('Close');
+  await captureState(app, 'print-relay', async () => {
+    if (await app.getByRole('dialog', 'Printers').isHidden()) await app.press('Print from this device');
+  });
   await app.press(/not printed/);
   await captureState(app, 'print-failures');
   await app.press('Another printer');
