@@ -6,6 +6,7 @@ import type { Database } from './database/tables';
 import type { Mailer } from './mail/Mailer';
 import type { AddressPolicy } from './nodes/addressPolicy';
 import type { NodeIdentity } from './nodes/loadNodeIdentity';
+import type { PrintDispatcher } from './printing/PrintDispatcher';
 import type { Realtime } from './realtime/createRealtime';
 
 /** Everything that touches the outside. Entry points decide what is passed. */
@@ -34,5 +35,6 @@ export interface ServerContext extends ServerDependencies {
   /** Returns the origin at which devices and guests reach this node. */
   getPublicUrl: () => string;
   realtime: Realtime;
+  printDispatcher: PrintDispatcher;
   log: FastifyBaseLogger;
 }

@@ -9,6 +9,7 @@ import { startWorker } from './jobs/startWorker';
 import { getListeningUrl } from './nodes/getListeningUrl';
 import { loadNodeIdentity } from './nodes/loadNodeIdentity';
 import { startReplication } from './nodes/replication/startReplication';
+import { PrintDispatcher } from './printing/PrintDispatcher';
 import { authenticateSocket } from './realtime/authenticateSocket';
 import { createRealtime } from './realtime/createRealtime';
 import { JOBS, ROUTE_REGISTRARS } from './registry';
@@ -20,7 +21,7 @@ export interface Server {
   close: () => Promise<void>;
 }
 
-/** Migrates the database and starts the job worker. The caller calls `app.listen`, which also starts replication. */
+/** Migrates the database and starts the job worker. The caller calls `app.listen`, which also starts replication and printing. */
 export async function createServer(dependencies: ServerDependencies): Promise<Server> {
   const app = await createHttpApp(dependencies);
   const { db, pool } = await connectDatabase(dependencies.databaseUrl, app.log);
@@ -36,6 +37,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     node: await loadNodeIdentity(db, dependencies.secret),
     getPublicUrl: () => dependencies.configuredUrl ?? getListeningUrl(listeningAddress),
     realtime: createRealtime(app, dependencies, (handshake) => authenticateSocket(context, handshake)),
+    printDispatcher: new PrintDispatcher(),
   };
   enforceAccess(app, context);
   for (const registerRoutes of ROUTE_REGISTRARS) registerRoutes(app, context);
@@ -44,10 +46,12 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   app.server.once('listening', () => {
     listeningAddress = app.server.address() as AddressInfo;
     if (context.nodeKind === 'onSite') stopReplication = startReplication(context);
+    context.printDispatcher.start(context);
   });
 
   async function close(): Promise<void> {
     await stopReplication?.();
+    await context.printDispatcher.stop();
     await app.close();
     await worker.stop();
     await db.destroy();

@@ -12,6 +12,7 @@ import { registerHealthRoute } from './nodes/healthRoute';
 import { registerDeletionPageRoutes } from './profile/deletionPageRoutes';
 import { registerProfileRoutes } from './profile/profileRoutes';
 import { registerNodeRoutes } from './nodes/nodeRoutes';
+import { registerPrintingRoutes } from './printing/printingRoutes';
 import { registerServingRoutes } from './serving/servingRoutes';
 import { registerCashRoutes } from './shifts/cashRoutes';
 import { registerStockRoutes } from './stock/stockRoutes';
@@ -35,6 +36,7 @@ export const ROUTE_REGISTRARS: ((app: HttpApp, context: ServerContext) => void)[
   registerFestivalRoutes,
   registerMenuRoutes,
   registerServingRoutes,
+  registerPrintingRoutes,
   registerStockRoutes,
   registerExpenseRoutes,
   registerAllergenRoutes,

@@ -19,6 +19,8 @@ export interface Preferences {
   isMenuClustered: boolean;
   isSoundEnabled: boolean;
   counterSale: CounterSale | null;
+  /** The festival whose slips this device prints. */
+  relayFestivalId: string | null;
 }
 
 export type PreferencesStore = StoreApi<Preferences>;
@@ -30,6 +32,7 @@ export const DEFAULT_PREFERENCES: Preferences = {
   isMenuClustered: true,
   isSoundEnabled: true,
   counterSale: null,
+  relayFestivalId: null,
 };
 
 export function loadPreferencesStore(storage: KeyValueStorage): Promise<PreferencesStore> {

@@ -1,7 +1,9 @@
 import type { CreateId } from '@wimpel/domain/common/schemas';
 import type { Clock } from '@wimpel/domain/common/time';
+import type { SlipPrinter } from '@wimpel/domain/printing/SlipPrinter';
 import type { FestivalEvent } from '@wimpel/domain/sync/events';
 import type { ComponentType } from 'react';
+import type { Notifications } from './notifications';
 
 export interface SecureStorage {
   getItem: (key: string) => Promise<string | null>;
@@ -81,6 +83,8 @@ export interface Adapters extends CoreAdapters {
   shareText: (text: string) => Promise<unknown>;
   playHaptic: (pattern: HapticPattern) => void;
   playNewOrderSound: () => void;
+  notifications: Notifications;
+  slipPrinter: SlipPrinter;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake: () => () => void;
   /** Must be called at module scope, because the system starts the task without mounting the app. */

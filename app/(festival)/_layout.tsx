@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { PrintingEffects } from '@/components/printing/PrintingEffects';
 import { FestivalProvider } from '@/components/shell/FestivalProvider';
 import { HeaderlessStack } from '@/components/shell/HeaderlessStack';
 import { useSession } from '@/hooks/useSession';
@@ -11,6 +12,7 @@ export default function FestivalLayout(): ReactElement | null {
   return (
     <FestivalProvider key={`${account.userId}/${festivalId}`} account={account} festivalId={festivalId}>
       <HeaderlessStack />
+      <PrintingEffects />
     </FestivalProvider>
   );
 }

@@ -5,6 +5,7 @@ import { ExpensesAdminRow } from '@/components/expenses/ExpensesAdminRow';
 import { DetailsAdminRow, ModulesAdminRow, StatusAdminRow } from '@/components/festivals/FestivalAdminRows';
 import { ArchiveAdminRow, ArticlesAdminRow, CategoriesAdminRow } from '@/components/menu/MenuAdminRows';
 import { ConnectionAdminRow } from '@/components/nodes/ConnectionAdminRow';
+import { PrintersAdminRow } from '@/components/printing/PrintersAdminRow';
 import { OwnConsumptionAdminRow, RecipesAdminRow, StockAdminRow } from '@/components/stock/StockAdminRows';
 import { TeamAdminRow } from '@/components/team/TeamAdminRow';
 import { VouchersAdminRow } from '@/components/vouchers/VouchersAdminRow';
@@ -34,7 +35,10 @@ export function AdminSections(): ReactElement {
           { component: StatusAdminRow },
         ]}
       />
-      <AdminSection title={t('nodes.equipment')} rows={[{ component: ConnectionAdminRow }]} />
+      <AdminSection
+        title={t('nodes.equipment')}
+        rows={[{ component: PrintersAdminRow, module: 'printing' }, { component: ConnectionAdminRow }]}
+      />
       <AdminSection
         title={t('stock.adminSection')}
         rows={[

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { RelayButton } from '@/components/printing/RelayButton';
 import { TabScreen } from '@/components/shell/TabScreen';
 import { SoldOutSuggestion } from '@/components/stock/SoldOutSuggestion';
 import { IconButton } from '@/components/ui/IconButton';
@@ -40,6 +41,7 @@ export function CounterScreen(): ReactElement {
       <Column fills>
         <FilterChips />
       </Column>
+      <RelayButton />
       <IconButton
         icon="ban"
         tone="plain"

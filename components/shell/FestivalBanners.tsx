@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
+import { SlipFailureBanner } from '@/components/printing/SlipFailureBanner';
 import { QueueBanner } from '@/components/sync/QueueBanner';
 
 /** Everything that must reach the user on whichever screen is open. */
 export function FestivalBanners(): ReactElement {
-  return <QueueBanner />;
+  return (
+    <>
+      <SlipFailureBanner />
+      <QueueBanner />
+    </>
+  );
 }

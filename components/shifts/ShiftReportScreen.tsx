@@ -3,6 +3,7 @@ import { countLateMovements } from '@wimpel/domain/shifts/shiftSummary';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PrintShiftReportButton } from '@/components/printing/PrintButtons';
 import { Captions, TotalRow } from '@/components/receipts/ReceiptRows';
 import { FestivalScreen } from '@/components/shell/FestivalScreen';
 import { Button, type ButtonProps } from '@/components/ui/Button';
@@ -47,7 +48,11 @@ export function ShiftReportScreen({ summary }: ShiftProps): ReactElement {
   };
 
   return (
-    <FestivalScreen title={layout.title} subtitle={layout.subtitle}>
+    <FestivalScreen
+      title={layout.title}
+      subtitle={layout.subtitle}
+      actions={<PrintShiftReportButton shiftId={shift.id} />}
+    >
       <ScrollBody
         footer={
           <DoubleTapGuard>

@@ -7,6 +7,7 @@ import { BrowserDatePicker } from './BrowserDatePicker';
 import { BrowserQrCamera } from './BrowserQrCamera';
 import { createBrowserStorage } from './createBrowserStorage';
 import { shareFile, sharePdf } from './documentSharing';
+import { notifications, slipPrinter } from './printingFakes';
 
 function playNewOrderSound(): void {
   // A browser refuses sound until the user has touched the page.
@@ -30,6 +31,8 @@ export function createBrowserAdapters(serverUrl: string): Adapters {
     shareText: (text) => navigator.clipboard.writeText(text),
     playHaptic: noop,
     playNewOrderSound,
+    notifications,
+    slipPrinter,
     keepScreenAwake: () => noop,
     registerBackgroundTask: noop,
   };

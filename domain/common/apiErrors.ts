@@ -25,6 +25,7 @@ export const API_ERROR_STATUS = {
   tooManyArticles: 422,
   tooManyVouchers: 422,
   tooManyIngredients: 422,
+  tooManyPrinters: 422,
   rateLimited: 429,
   internal: 500,
   mailUnavailable: 501,

@@ -12,6 +12,7 @@ export const LIMITS = {
   vouchersPerBatch: 500,
   vouchersPerFestival: 20_000,
   promotionsPerFestival: 200,
+  printersPerFestival: 20,
   ingredientsPerClub: 500,
   linesPerRecipe: 20,
   qtyMilli: 100_000_000,

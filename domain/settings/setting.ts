@@ -11,6 +11,7 @@ import { expenseSchema } from '../expenses/expense';
 import { festivalSchema } from '../festivals/festival';
 import { articleSchema, categorySchema, clusterSchema, menuOrderSchema, soldOutFlagSchema } from '../menu/menuSettings';
 import { nodePairingSchema } from '../nodes/pairing';
+import { printerSchema } from '../printing/printer';
 import { servingFilterSchema } from '../serving/servingFilter';
 import { invitationSchema } from '../team/invitation';
 import { promotionSchema } from '../vouchers/promotion';
@@ -35,6 +36,7 @@ export const settingSchema = z.discriminatedUnion('type', [
   costSnapshotSchema,
   recipeSchema,
   declarationSchema,
+  printerSchema,
   expenseSchema,
   nodePairingSchema,
 ]);

@@ -56,6 +56,9 @@ export function getRecordRequirements(
       return { permission: 'serveOrders', modules: [] };
     case 'stockMovement':
       return { permission: 'administer', modules: ['stock'] };
+    case 'slip':
+    case 'slipResult':
+      return { permission: null, modules: ['printing'] };
     case 'receipt':
       return getReceiptRequirements(record, authorId);
     case 'shiftOpening':

@@ -26,6 +26,7 @@ const AUDIENCE_BY_TYPE: Record<SettingType, Permission | 'owner' | 'none'> = {
   costSnapshot: 'viewFestival',
   recipe: 'viewFestival',
   declaration: 'viewFestival',
+  printer: 'viewFestival',
   expense: 'administer',
   nodePairing: 'none',
 };

@@ -9,6 +9,7 @@ import {
   orderSchema,
   tableMoveSchema,
 } from '../orders/orderRecords';
+import { slipRecordSchema, slipResultSchema } from '../printing/slipRecords';
 import { receiptSchema } from '../receipts/receipt';
 import { reviewSchema } from '../review/reviewItem';
 import { cashBookEntrySchema, shiftClosingSchema, shiftOpeningSchema } from '../shifts/shiftRecords';
@@ -27,6 +28,8 @@ export const recordSchema = z.discriminatedUnion('type', [
   cashBookEntrySchema,
   reviewSchema,
   stockMovementSchema,
+  slipRecordSchema,
+  slipResultSchema,
 ]);
 
 export type ImmutableRecord = z.infer<typeof recordSchema>;

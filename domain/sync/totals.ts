@@ -1,3 +1,4 @@
+import type { Slip } from '../printing/deriveSlip';
 import type { PromotionUsage } from '../vouchers/voucherUses';
 import type { StockLevels } from '../stock/stockLevels';
 
@@ -9,6 +10,8 @@ export interface FestivalTotals {
   remotelyClosedShiftIds: string[];
   /** Empty while the stock module is off. */
   stock: StockLevels;
+  /** The user's own unresolved failures. Empty while the printing module is off. */
+  failedSlips: Slip[];
 }
 
 export const EMPTY_TOTALS: FestivalTotals = {
@@ -16,4 +19,5 @@ export const EMPTY_TOTALS: FestivalTotals = {
   usageByPromotionId: {},
   remotelyClosedShiftIds: [],
   stock: {},
+  failedSlips: [],
 };

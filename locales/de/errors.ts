@@ -39,6 +39,7 @@ export const errors: typeof en.errors = {
   shiftNotOpen: 'Diese Schicht ist schon beendet.',
   storageFull: 'Nicht gespeichert: Der Speicher dieses Handys ist voll. Schaffe Platz und versuch es noch einmal.',
   tooManyArticles: 'Ein Fest hat höchstens {{articlesPerFestival}} Artikel.',
+  tooManyPrinters: 'Ein Fest hat höchstens {{printersPerFestival}} Drucker.',
   tooManyIngredients: 'Ein Verein hat höchstens {{ingredientsPerClub}} Zutaten.',
   tooManyLines: 'Eine Bestellung hat höchstens {{linesPerOrder}} Positionen. Sende sie in Teilen.',
   tooManyReceiptLines: 'Ein Beleg hat höchstens {{linesPerReceipt}} Positionen. Kassiere den Tisch in Teilen.',

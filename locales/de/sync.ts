@@ -37,6 +37,8 @@ export const sync: typeof en.sync = {
     deliveryUndo: 'Haken zurückgenommen',
     cancellation: 'Storno',
     tableMove: 'Tischwechsel',
+    slip: 'Bon',
+    slipResult: 'Druckergebnis',
     stockMovement: 'Lagerbuchung',
     receipt: 'Beleg',
     shiftOpening: 'Schicht begonnen',

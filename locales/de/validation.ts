@@ -13,6 +13,8 @@ export const validation: typeof en.validation = {
   invalidTimeZone: 'Gib eine Zeitzone wie Europe/Berlin ein',
   lettersAndDigits: 'Nur Buchstaben und Ziffern',
   invalidInteger: 'Gib eine ganze Zahl wie 3 ein',
+  invalidPort: 'Gib eine Zahl wie 9100 ein',
+  invalidPrinterAddress: 'Gib eine Adresse wie 192.168.1.50 ein',
   invalidQuantity: 'Gib nur eine Zahl ein, etwa 0,5 oder 150',
   notPositive: 'Muss mehr als 0 sein',
   quantityTooLarge: 'Diese Menge ist zu groß',

@@ -36,6 +36,7 @@ export const errors = {
   shiftNotOpen: 'This shift is already closed.',
   storageFull: 'Not saved: this phone’s storage is full. Free some space and try again.',
   tooManyArticles: 'A festival has at most {{articlesPerFestival}} articles.',
+  tooManyPrinters: 'A festival has at most {{printersPerFestival}} printers.',
   tooManyIngredients: 'A club has at most {{ingredientsPerClub}} ingredients.',
   tooManyLines: 'An order has at most {{linesPerOrder}} lines. Send it in parts.',
   tooManyReceiptLines: 'A receipt has at most {{linesPerReceipt}} lines. Settle the table in parts.',

@@ -16,6 +16,7 @@ export { menu } from './menu';
 export { nodes } from './nodes';
 export { ordering } from './ordering';
 export { payment } from './payment';
+export { printing } from './printing';
 export { receipts } from './receipts';
 export { review } from './review';
 export { recipes } from './recipes';

@@ -35,6 +35,8 @@ export const sync = {
     deliveryUndo: 'Tick undone',
     cancellation: 'Cancellation',
     tableMove: 'Table move',
+    slip: 'Slip',
+    slipResult: 'Print result',
     stockMovement: 'Stock entry',
     receipt: 'Receipt',
     shiftOpening: 'Shift opened',

@@ -11,6 +11,8 @@ export const validation = {
   invalidTimeZone: 'Enter a time zone such as Europe/Berlin',
   lettersAndDigits: 'Use only letters and digits',
   invalidInteger: 'Type a whole number such as 3',
+  invalidPort: 'Type a number such as 9100',
+  invalidPrinterAddress: 'Type an address such as 192.168.1.50',
   invalidQuantity: 'Type only a number, such as 0.5 or 150',
   notPositive: 'Must be more than 0',
   quantityTooLarge: 'This quantity is too large',

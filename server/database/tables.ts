@@ -4,6 +4,7 @@ import type { ChangeTables } from '../changes/tables';
 import type { HistoryTables } from '../history/tables';
 import type { NodeTables } from '../nodes/tables';
 import type { OrderTables } from '../orders/tables';
+import type { PrintingTables } from '../printing/tables';
 import type { ReceiptTables } from '../receipts/tables';
 import type { ReviewTables } from '../review/tables';
 import type { SettingTables } from '../settings/tables';
@@ -17,6 +18,7 @@ export type Tables = AccountTables &
   HistoryTables &
   NodeTables &
   OrderTables &
+  PrintingTables &
   ReceiptTables &
   ReviewTables &
   SettingTables &

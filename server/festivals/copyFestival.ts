@@ -43,6 +43,10 @@ const COPY_RULES: CopyRule[] = [
   }),
   defineCopyRule('recipe', ({ id }, { isCopied }) => (isCopied(id) ? {} : null)),
   defineCopyRule('declaration', ({ id }, { isCopied }) => (isCopied(id) ? {} : null)),
+  defineCopyRule('printer', ({ categoryIds, paperOnlyCategoryIds }, { mapId, isCopied }) => ({
+    categoryIds: categoryIds.filter(isCopied).map(mapId),
+    paperOnlyCategoryIds: paperOnlyCategoryIds.filter(isCopied).map(mapId),
+  })),
   defineCopyRule('menuOrder', ({ id, entryIds }, { mapId, isCopied }) =>
     isCopied(id) ? { entryIds: entryIds.filter(isCopied).map(mapId) } : null,
   ),

@@ -27,7 +27,7 @@ export type HttpApp = FastifyInstance<
 >;
 
 /** Devices and nodes call these every few seconds. */
-const POLLED_ROUTES = ['/health', '/sync/pull', '/nodes/exchange'];
+const POLLED_ROUTES = ['/health', '/sync/pull', '/nodes/exchange', '/festivals/:festivalId/print-claims'];
 
 /** Logs the route's pattern and never the URL, headers or body, which can hold codes and tokens. */
 async function logResponse(request: FastifyRequest, { statusCode, elapsedTime }: FastifyReply): Promise<void> {

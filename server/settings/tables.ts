@@ -19,6 +19,7 @@ export const TABLE_BY_SETTING_TYPE = {
   costSnapshot: 'costSnapshots',
   recipe: 'recipes',
   declaration: 'declarations',
+  printer: 'printers',
   expense: 'expenses',
   nodePairing: 'nodePairings',
 } as const satisfies Record<SettingType, string>;

@@ -1,5 +1,6 @@
 import type { FestivalTotals } from '@wimpel/domain/sync/totals';
 import type { Member } from '../accounts/authentication';
+import { listFailedSlips } from '../printing/slipQueries';
 import { listRemotelyClosedShiftIds, loadDepositOutstanding } from '../shifts/shiftQueries';
 import { loadPromotionUsage } from '../vouchers/voucherQueries';
 import { loadStockLevels } from '../stock/stockQueries';
@@ -11,5 +12,6 @@ export async function loadTotals(member: Member): Promise<FestivalTotals> {
     usageByPromotionId: await loadPromotionUsage(member),
     remotelyClosedShiftIds: await listRemotelyClosedShiftIds(member),
     stock: member.festival.modules.stock ? await loadStockLevels(member) : {},
+    failedSlips: member.festival.modules.printing ? await listFailedSlips(member, member.userId) : [],
   };
 }

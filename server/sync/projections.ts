@@ -1,6 +1,8 @@
 import { activateFestival } from '../festivals/activateFestival';
 import { projectHistory } from '../history/projectHistory';
 import { projectOrders } from '../orders/projectOrders';
+import { projectSlips } from '../printing/projectSlips';
+import { writeKitchenSlips } from '../printing/writeKitchenSlips';
 import { projectReceipts } from '../receipts/projectReceipts';
 import { projectReview } from '../review/projectReview';
 import { projectShifts } from '../shifts/projectShifts';
@@ -18,4 +20,7 @@ export const PROJECTIONS: ((booking: Booking) => Promise<void>)[] = [
   projectReview,
   projectStock,
   activateFestival,
+  projectSlips,
+  // Last, so that it sees the holds that other projections write.
+  writeKitchenSlips,
 ];

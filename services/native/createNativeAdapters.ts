@@ -8,8 +8,10 @@ import { shareFile, sharePdf } from './documentSharing';
 import { keepScreenAwake, playHaptic, playNewOrderSound } from './feedback';
 import { NativeDatePicker } from './NativeDatePicker';
 import { NativeQrCamera } from './NativeQrCamera';
+import { notifications } from './notifications';
 import { registerBackgroundTask } from './registerBackgroundTask';
 import { secureStorage } from './secureStorage';
+import { slipPrinter } from './slipPrinter';
 
 export function createNativeAdapters(serverUrl: string): Adapters {
   return {
@@ -28,6 +30,8 @@ export function createNativeAdapters(serverUrl: string): Adapters {
     shareText: (message) => Share.share({ message }),
     playHaptic,
     playNewOrderSound,
+    notifications,
+    slipPrinter,
     keepScreenAwake,
     registerBackgroundTask,
   };

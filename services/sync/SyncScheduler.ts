@@ -88,7 +88,7 @@ export class SyncScheduler {
   }
 
   private handleEvent(event: FestivalEvent): void {
-    if (event.name === 'settings:changed') this.requestSync();
+    if (event.name === 'settings:changed' || event.name === 'slip:failed') this.requestSync();
     else this.sync.applyEvent(event);
   }
 

@@ -85,6 +85,15 @@ export const EXPECTED_CALLERS = {
   'DELETE /festivals/:festivalId/ingredients/:id': ADMIN,
   'GET /festivals/:festivalId/ingredients/:id/movements': ADMIN,
 
+  'PUT /festivals/:festivalId/printers/:id': ADMIN,
+  'DELETE /festivals/:festivalId/printers/:id': ADMIN,
+  'GET /festivals/:festivalId/printing': ADMIN,
+  'POST /festivals/:festivalId/slips': SELLERS,
+  'POST /festivals/:festivalId/slips/:id/reprint': SELLERS,
+  'POST /festivals/:festivalId/slips/:id/resolution': SELLERS,
+  'POST /festivals/:festivalId/print-claims': ['admin', 'cashier', 'counter'],
+  'POST /festivals/:festivalId/print-attempts': ['admin', 'cashier', 'counter'],
+
   'GET /festivals/:festivalId/connection': ADMIN,
   'POST /nodes/pairing-code': ANY_CLUB_ADMIN,
   'POST /nodes/unpair': ANY_CLUB_ADMIN,

@@ -21,6 +21,11 @@ export function createPhoneAdapters(server) {
     shareText: jest.fn(),
     playHaptic: jest.fn(),
     playNewOrderSound: jest.fn(),
+    notifications: {
+      requestPermission: jest.fn().mockResolvedValue(),
+      show: jest.fn().mockResolvedValue(),
+      dismiss: jest.fn().mockResolvedValue(),
+    },
     keepScreenAwake: jest.fn(() => jest.fn()),
   };
   return adapters;

@@ -4,6 +4,7 @@ import { partition } from 'es-toolkit';
 import { backUpDatabase, restoreDatabase } from '../support/databaseBackup';
 import { replicateAll } from '../support/pairedNodes';
 import { INVARIANTS } from './invariants';
+import { PRINTING_ACTIONS, PRINTING_INVARIANTS } from './printing';
 import { Random } from './Random';
 import { SimulatedDevice } from './SimulatedDevice';
 import { ignoreFault } from './SimulatedFault';
@@ -18,7 +19,7 @@ const DEVICE_ROLES = ['waiter', 'waiter', 'waiter', 'waiter', 'counter', 'cashie
 /** A run spans more than an hour, so access tokens expire during it. */
 const MAX_STEP_DURATION_MS = 60 * SECOND_MS;
 
-const WEIGHTED_ACTIONS = Object.values({ ...USER_ACTIONS, ...SYSTEM_ACTIONS }).flatMap((action) =>
+const WEIGHTED_ACTIONS = Object.values({ ...USER_ACTIONS, ...SYSTEM_ACTIONS, ...PRINTING_ACTIONS }).flatMap((action) =>
   Array(action.weight).fill(action),
 );
 
@@ -93,7 +94,7 @@ export async function runSeed(setup, seed) {
   for (let step = 0; step < STEP_COUNT; step += 1) await runStep(world);
   const outcome = await recover(world);
 
-  for (const [name, checkInvariant] of Object.entries(INVARIANTS)) {
+  for (const [name, checkInvariant] of Object.entries({ ...INVARIANTS, ...PRINTING_INVARIANTS })) {
     try {
       checkInvariant(outcome);
     } catch (cause) {

@@ -6,6 +6,7 @@ import { backUpDatabase } from '../support/databaseBackup';
 import { ON_SITE_OPTIONS, pairNodes, replicateAll } from '../support/pairedNodes';
 import { createTestFestival } from '../support/testFestival';
 import { createTestDatabase } from '../support/testServer';
+import { addSimulatedPrinter } from './printing';
 import { runSeed } from './runSeed';
 import { SimulatedNetwork } from './SimulatedNetwork';
 
@@ -31,6 +32,7 @@ async function createNode(url, worldClock, options = {}) {
 
 async function createPairedFestival(cloud, onSite) {
   const festival = await createTestFestival(cloud, FESTIVAL_OPTIONS);
+  await addSimulatedPrinter(cloud, festival);
   const network = new SimulatedNetwork([cloud]);
   const onSiteContext = { ...onSite.context, fetchCloud: (url, init) => network.deliverRequest(url, init) };
   await pairNodes(cloud.context, onSiteContext, festival.clubId);

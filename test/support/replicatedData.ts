@@ -10,6 +10,7 @@ const NODE_LOCAL_TABLES = [
   'node_identity',
   'pairing_codes',
   'peer_states',
+  'print_jobs',
   'reset_codes',
 ];
 
