@@ -7,6 +7,7 @@ import type { Mailer } from './mail/Mailer';
 import type { AddressPolicy } from './nodes/addressPolicy';
 import type { NodeIdentity } from './nodes/loadNodeIdentity';
 import type { PurchaseVerifiers } from './plans/PurchaseVerifier';
+import type { PrintDispatcher } from './printing/PrintDispatcher';
 import type { Realtime } from './realtime/createRealtime';
 
 /** Everything that touches the outside. Entry points decide what is passed. */
@@ -37,5 +38,6 @@ export interface ServerContext extends ServerDependencies {
   /** Returns the origin at which devices and guests reach this node. */
   getPublicUrl: () => string;
   realtime: Realtime;
+  printDispatcher: PrintDispatcher;
   log: FastifyBaseLogger;
 }

@@ -15,6 +15,7 @@ import { registerDeletionPageRoutes } from './profile/deletionPageRoutes';
 import { registerProfileRoutes } from './profile/profileRoutes';
 import { registerNodeRoutes } from './nodes/nodeRoutes';
 import { registerReportRoutes } from './reports/reportRoutes';
+import { registerPrintingRoutes } from './printing/printingRoutes';
 import { registerServingRoutes } from './serving/servingRoutes';
 import { registerCashRoutes } from './shifts/cashRoutes';
 import { registerStockRoutes } from './stock/stockRoutes';
@@ -39,6 +40,7 @@ export const ROUTE_REGISTRARS: ((app: HttpApp, context: ServerContext) => void)[
   registerPlanRoutes,
   registerMenuRoutes,
   registerServingRoutes,
+  registerPrintingRoutes,
   registerStockRoutes,
   registerExpenseRoutes,
   registerAllergenRoutes,

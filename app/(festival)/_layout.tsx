@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { PlanEffects } from '@/components/plans/PlanEffects';
+import { PrintingEffects } from '@/components/printing/PrintingEffects';
 import { FestivalProvider } from '@/components/shell/FestivalProvider';
 import { HeaderlessStack } from '@/components/shell/HeaderlessStack';
 import { useSession } from '@/hooks/useSession';
@@ -13,6 +14,7 @@ export default function FestivalLayout(): ReactElement | null {
     <FestivalProvider key={`${account.userId}/${festivalId}`} account={account} festivalId={festivalId}>
       <HeaderlessStack />
       <PlanEffects />
+      <PrintingEffects />
     </FestivalProvider>
   );
 }

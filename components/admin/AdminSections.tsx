@@ -6,6 +6,7 @@ import { DetailsAdminRow, ModulesAdminRow, StatusAdminRow } from '@/components/f
 import { ArchiveAdminRow, ArticlesAdminRow, CategoriesAdminRow } from '@/components/menu/MenuAdminRows';
 import { ConnectionAdminRow } from '@/components/nodes/ConnectionAdminRow';
 import { PlanAdminRow } from '@/components/plans/PlanAdminRow';
+import { PrintersAdminRow } from '@/components/printing/PrintersAdminRow';
 import { OwnConsumptionAdminRow, RecipesAdminRow, StockAdminRow } from '@/components/stock/StockAdminRows';
 import { TeamAdminRow } from '@/components/team/TeamAdminRow';
 import { VouchersAdminRow } from '@/components/vouchers/VouchersAdminRow';
@@ -35,7 +36,10 @@ export function AdminSections(): ReactElement {
           { component: StatusAdminRow },
         ]}
       />
-      <AdminSection title={t('nodes.equipment')} rows={[{ component: ConnectionAdminRow }]} />
+      <AdminSection
+        title={t('nodes.equipment')}
+        rows={[{ component: PrintersAdminRow, module: 'printing' }, { component: ConnectionAdminRow }]}
+      />
       <AdminSection
         title={t('stock.adminSection')}
         rows={[

@@ -2,6 +2,7 @@ import { createServer, type Server } from '@wimpel/server/createServer';
 import demoAccounts from '../demo-accounts.json';
 import { findDemoClub, seedDemoClub } from '../demo/seedDemoClub';
 import { seedPastFestivals } from '../demo/seedPastFestivals';
+import { startDemoPrinters } from '../demo/startDemoPrinters';
 import { FakeMailer } from '../fakes/FakeMailer';
 import { createDevDependencies } from './createDevDependencies';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases';
@@ -15,6 +16,7 @@ export async function startDevServer(databaseUrl = DEV_DATABASE_URL): Promise<Se
     mailer: new FakeMailer(({ to, subject, text }) => console.log(`\nE-mail to ${to}: ${subject}\n${text}\n`)),
   });
   await seedDemoClub(server.context);
+  const printers = await startDemoPrinters(server.context);
   // All interfaces, so that a phone in the same Wi-Fi reaches it.
   await server.app.listen({ host: '0.0.0.0', port: DEV_SERVER_PORT });
 
@@ -28,5 +30,10 @@ export async function startDevServer(databaseUrl = DEV_DATABASE_URL): Promise<Se
     seedPastFestivals(server.context, demoClub).catch((error) =>
       console.warn(`Seeding past festivals stopped: ${error}`),
     );
-  return server;
+
+  async function close(): Promise<void> {
+    await server.close();
+    for (const printer of printers) await printer.stop();
+  }
+  return { ...server, close };
 }

@@ -12,6 +12,7 @@ import { festivalSchema } from '../festivals/festival';
 import { articleSchema, categorySchema, clusterSchema, menuOrderSchema, soldOutFlagSchema } from '../menu/menuSettings';
 import { nodePairingSchema } from '../nodes/pairing';
 import { entitlementSchema } from '../plans/entitlement';
+import { printerSchema } from '../printing/printer';
 import { servingFilterSchema } from '../serving/servingFilter';
 import { invitationSchema } from '../team/invitation';
 import { promotionSchema } from '../vouchers/promotion';
@@ -37,6 +38,7 @@ export const settingSchema = z.discriminatedUnion('type', [
   costSnapshotSchema,
   recipeSchema,
   declarationSchema,
+  printerSchema,
   expenseSchema,
   nodePairingSchema,
 ]);

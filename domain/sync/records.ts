@@ -10,6 +10,7 @@ import {
   tableMoveSchema,
 } from '../orders/orderRecords';
 import { orderHoldSchema, orderReleaseSchema } from '../plans/holdRecords';
+import { slipRecordSchema, slipResultSchema } from '../printing/slipRecords';
 import { receiptSchema } from '../receipts/receipt';
 import { reviewSchema } from '../review/reviewItem';
 import { cashBookEntrySchema, shiftClosingSchema, shiftOpeningSchema } from '../shifts/shiftRecords';
@@ -30,6 +31,8 @@ export const recordSchema = z.discriminatedUnion('type', [
   cashBookEntrySchema,
   reviewSchema,
   stockMovementSchema,
+  slipRecordSchema,
+  slipResultSchema,
 ]);
 
 export type ImmutableRecord = z.infer<typeof recordSchema>;

@@ -1,4 +1,5 @@
 import type { FreeTierUsage } from '../plans/freeTier';
+import type { Slip } from '../printing/deriveSlip';
 import type { PromotionUsage } from '../vouchers/voucherUses';
 import type { StockLevels } from '../stock/stockLevels';
 
@@ -12,6 +13,8 @@ export interface FestivalTotals {
   remotelyClosedShiftIds: string[];
   /** Empty while the stock module is off. */
   stock: StockLevels;
+  /** The user's own unresolved failures. Empty while the printing module is off. */
+  failedSlips: Slip[];
 }
 
 export const EMPTY_TOTALS: FestivalTotals = {
@@ -20,4 +23,5 @@ export const EMPTY_TOTALS: FestivalTotals = {
   usageByPromotionId: {},
   remotelyClosedShiftIds: [],
   stock: {},
+  failedSlips: [],
 };

@@ -17,6 +17,7 @@ export { nodes } from './nodes';
 export { ordering } from './ordering';
 export { payment } from './payment';
 export { plans } from './plans';
+export { printing } from './printing';
 export { receipts } from './receipts';
 export { reports } from './reports';
 export { review } from './review';

@@ -5,6 +5,7 @@ import type { HistoryTables } from '../history/tables';
 import type { NodeTables } from '../nodes/tables';
 import type { OrderTables } from '../orders/tables';
 import type { PlanTables } from '../plans/tables';
+import type { PrintingTables } from '../printing/tables';
 import type { ReceiptTables } from '../receipts/tables';
 import type { ReportTables } from '../reports/tables';
 import type { ReviewTables } from '../review/tables';
@@ -20,6 +21,7 @@ export type Tables = AccountTables &
   NodeTables &
   OrderTables &
   PlanTables &
+  PrintingTables &
   ReceiptTables &
   ReportTables &
   ReviewTables &

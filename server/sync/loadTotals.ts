@@ -1,6 +1,7 @@
 import type { FestivalTotals } from '@wimpel/domain/sync/totals';
 import type { Member } from '../accounts/authentication';
 import { loadFreeTierUsage } from '../plans/planQueries';
+import { listFailedSlips } from '../printing/slipQueries';
 import { listRemotelyClosedShiftIds, loadDepositOutstanding } from '../shifts/shiftQueries';
 import { loadPromotionUsage } from '../vouchers/voucherQueries';
 import { loadStockLevels } from '../stock/stockQueries';
@@ -13,5 +14,6 @@ export async function loadTotals(member: Member, nowMs: number): Promise<Festiva
     usageByPromotionId: await loadPromotionUsage(member),
     remotelyClosedShiftIds: await listRemotelyClosedShiftIds(member),
     stock: member.festival.modules.stock ? await loadStockLevels(member) : {},
+    failedSlips: member.festival.modules.printing ? await listFailedSlips(member, member.userId) : [],
   };
 }

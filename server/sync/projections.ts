@@ -1,6 +1,8 @@
 import { activateFestival } from '../festivals/activateFestival';
 import { projectHistory } from '../history/projectHistory';
 import { projectOrders } from '../orders/projectOrders';
+import { projectSlips } from '../printing/projectSlips';
+import { writeKitchenSlips } from '../printing/writeKitchenSlips';
 import { projectReceipts } from '../receipts/projectReceipts';
 import { projectReports } from '../reports/projectReports';
 import { projectReview } from '../review/projectReview';
@@ -20,4 +22,7 @@ export const PROJECTIONS: ((booking: Booking) => Promise<void>)[] = [
   projectStock,
   projectReports,
   activateFestival,
+  projectSlips,
+  // Last, so that it sees the holds that other projections write.
+  writeKitchenSlips,
 ];

@@ -5,6 +5,7 @@ import { backUpDatabase, restoreDatabase } from '../support/databaseBackup';
 import { replicateAll } from '../support/pairedNodes';
 import { CASH_ACTIONS, CASH_INVARIANTS } from './cashActions';
 import { INVARIANTS } from './invariants';
+import { PRINTING_ACTIONS, PRINTING_INVARIANTS } from './printing';
 import { Random } from './Random';
 import { SimulatedDevice } from './SimulatedDevice';
 import { ignoreFault } from './SimulatedFault';
@@ -20,12 +21,9 @@ const DEVICE_ROLES = ['waiter', 'waiter', 'waiter', 'waiter', 'counter', 'cashie
 /** A run spans more than an hour, so access tokens expire during it. */
 const MAX_STEP_DURATION_MS = 60 * SECOND_MS;
 
-const WEIGHTED_ACTIONS = Object.values({
-  ...USER_ACTIONS,
-  ...CASH_ACTIONS,
-  ...STOCK_ACTIONS,
-  ...SYSTEM_ACTIONS,
-}).flatMap((action) => Array(action.weight).fill(action));
+const ALL_ACTIONS = { ...USER_ACTIONS, ...CASH_ACTIONS, ...STOCK_ACTIONS, ...PRINTING_ACTIONS, ...SYSTEM_ACTIONS };
+const ALL_INVARIANTS = { ...INVARIANTS, ...CASH_INVARIANTS, ...STOCK_INVARIANTS, ...PRINTING_INVARIANTS };
+const WEIGHTED_ACTIONS = Object.values(ALL_ACTIONS).flatMap((action) => Array(action.weight).fill(action));
 
 async function createWorld(setup, seed) {
   const { cloud, onSite, clock } = setup;
@@ -98,7 +96,7 @@ export async function runSeed(setup, seed) {
   for (let step = 0; step < STEP_COUNT; step += 1) await runStep(world);
   const outcome = await recover(world);
 
-  for (const [name, checkInvariant] of Object.entries({ ...INVARIANTS, ...CASH_INVARIANTS, ...STOCK_INVARIANTS })) {
+  for (const [name, checkInvariant] of Object.entries(ALL_INVARIANTS)) {
     try {
       checkInvariant(outcome);
     } catch (cause) {

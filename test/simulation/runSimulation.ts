@@ -8,6 +8,7 @@ import { ON_SITE_OPTIONS, pairNodes, replicateAll } from '../support/pairedNodes
 import { addBeerRecipe } from '../support/stockFixtures';
 import { createTestFestival } from '../support/testFestival';
 import { createTestDatabase } from '../support/testServer';
+import { addSimulatedPrinter } from './printing';
 import { runSeed } from './runSeed';
 import { SimulatedNetwork } from './SimulatedNetwork';
 
@@ -35,6 +36,7 @@ async function createPairedFestival(cloud, onSite) {
   const festival = await createTestFestival(cloud, FESTIVAL_OPTIONS);
   await addPromotion(festival);
   await addBeerRecipe(cloud, festival);
+  await addSimulatedPrinter(cloud, festival);
   const network = new SimulatedNetwork([cloud]);
   const onSiteContext = { ...onSite.context, fetchCloud: (url, init) => network.deliverRequest(url, init) };
   await pairNodes(cloud.context, onSiteContext, festival.clubId);
