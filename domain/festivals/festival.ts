@@ -23,6 +23,13 @@ export const festivalSchema = festivalSettingSchema.extend({
   modules: z.record(moduleNameSchema, z.boolean()),
   /** The `updatedAt` of the version that last switched each module off. */
   modulesDisabledAt: z.partialRecord(moduleNameSchema, timestampSchema),
+  isFiscalMandatory: z.boolean(),
+  /** An admin chose to sell without the fiscal module, which is also the default. */
+  isFiscalOffConfirmed: z.boolean(),
+  /** The `updatedAt` of each version that switched the fiscal module on or off. */
+  fiscalSwitchedAt: z.array(timestampSchema),
+  /** The node on which the fiscal module last passed its connection test. */
+  signingNodeId: idSchema.nullable(),
 });
 
 function hasOrderedDates({ startDate, endDate }: Pick<Festival, 'startDate' | 'endDate'>): boolean {
@@ -75,4 +82,8 @@ export const FESTIVAL_DEFAULTS = {
   businessDayCutoffHour: 5,
   modules: { qr: false, stock: true, vouchers: true, fiscal: false, printing: true, deposit: true },
   modulesDisabledAt: {},
+  isFiscalMandatory: false,
+  isFiscalOffConfirmed: false,
+  fiscalSwitchedAt: [],
+  signingNodeId: null,
 } satisfies Partial<Festival>;

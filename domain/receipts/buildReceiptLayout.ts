@@ -1,10 +1,13 @@
 import { compact } from 'es-toolkit';
 import type { Language } from '../accounts/authSchemas';
+import { getRegisterSerial } from '../fiscal/registerSerial';
+import { SIGNING_DISABLED, type SignatureState } from '../fiscal/signatureStatus';
 import { formatDateTime } from '../formatting/formatDates';
 import { formatMoney } from '../formatting/formatMoney';
 import { calculateChange } from '../money/calculateChange';
 import { getRegisterCode } from '../registers/registerState';
 import type { Stamped } from '../sync/records';
+import { buildSignatureLayout } from './buildSignatureLayout';
 import type { Receipt } from './receipt';
 import { sumDiscounts, type ReceiptLine, type Seller } from './receiptContent';
 import { RECEIPT_LABELS, type ReceiptLabels } from './receiptLabels';
@@ -27,6 +30,10 @@ export interface ReceiptLayout {
   paymentRows: ReceiptRow[];
   vatRows: ReceiptRow[];
   notes: string[];
+  /** The register serial and the module's values. A value can be longer than a line and must not be cut. */
+  fiscalRows: ReceiptRow[];
+  /** The content of the TSE QR code, once the receipt is signed. */
+  qrCode: string | null;
 }
 
 interface AmountRow {
@@ -97,11 +104,16 @@ export function formatSellerDetails({ address, taxNumber }: Seller, language: La
   ]);
 }
 
-export function buildReceiptLayout(receipt: Stamped<Receipt>, language: Language): ReceiptLayout {
+export function buildReceiptLayout(
+  receipt: Stamped<Receipt>,
+  language: Language,
+  signatureState: SignatureState = SIGNING_DISABLED,
+): ReceiptLayout {
   const labels = RECEIPT_LABELS[language];
   const { seller, reversal, firstOrderAt } = receipt;
   const formatRow = ({ label, cents }: AmountRow): ReceiptRow => ({ label, amount: formatMoney(cents, language) });
   const vatTotals = seller.isSmallBusiness ? [] : receipt.vatTotals;
+  const { notes, fiscalRows, qrCode } = buildSignatureLayout(signatureState, seller.timeZone, language);
 
   return {
     title: `${reversal ? labels.reversal : labels.receipt} ${receipt.number}`,
@@ -122,6 +134,9 @@ export function buildReceiptLayout(receipt: Stamped<Receipt>, language: Language
       seller.isSmallBusiness && labels.smallBusiness,
       reversal && labels.formatReversal(reversal.number, getRegisterCode(reversal.registerId), reversal.reason),
       firstOrderAt && `${labels.firstOrder}: ${formatDateTime(firstOrderAt, seller.timeZone, language)}`,
+      ...notes,
     ]),
+    fiscalRows: [{ label: labels.registerSerial, amount: getRegisterSerial(receipt.registerId) }, ...fiscalRows],
+    qrCode,
   };
 }

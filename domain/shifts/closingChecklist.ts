@@ -12,4 +12,6 @@ export interface ClosingChecklist {
   /** The devices that may hold unsent sales. */
   unreachableDevices: UnreachableDevice[];
   unreviewedCount: number;
+  /** The receipts that have neither a signature nor a recorded cause. */
+  unexplainedCount: number;
 }

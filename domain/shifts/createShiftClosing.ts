@@ -6,7 +6,7 @@ import type { RegisterContext } from '../registers/registerState';
 import type { ShiftClosing } from './shiftRecords';
 import type { ShiftSummary } from './shiftSummary';
 
-const DSFINVK_VERSION = '2.4';
+export const DSFINVK_VERSION = '2.4';
 
 export type CashCount = Pick<ShiftClosing, 'countedCents' | 'denominationCounts'>;
 
