@@ -5,6 +5,7 @@ import {
   type ModuleRequest,
 } from '@wimpel/domain/festivals/festival';
 import { getModulesDisabledAt } from '@wimpel/domain/festivals/modules';
+import { getFiscalMode, type FiscalMode } from '@wimpel/domain/fiscal/fiscalMode';
 import { getNextUpdatedAt } from '@wimpel/domain/settings/settingVersion';
 import { isEqual } from 'es-toolkit';
 import type { FestivalWrite } from '../changes/runFestivalWrite';
@@ -12,7 +13,7 @@ import { HttpError } from '../http/HttpError';
 import { getSetting } from '../settings/settingQueries';
 import { mergeVersionedSettings } from '../settings/writeSettings';
 
-/** Stores `changes` as a new version of `current`, and records which modules that version switches off. */
+/** Stores `changes` as a new version of `current`, and records which modules that version switches. */
 export async function updateFestival(
   write: FestivalWrite,
   current: Festival,
@@ -21,6 +22,9 @@ export async function updateFestival(
   const { clock, node } = write.context;
   const next = { ...current, ...changes, updatedAt: getNextUpdatedAt(clock.now(), current), nodeId: node.id };
   const festival = { ...next, modulesDisabledAt: getModulesDisabledAt(current, next) };
+  if (next.modules.fiscal !== current.modules.fiscal) {
+    festival.fiscalSwitchedAt = [...current.fiscalSwitchedAt, next.updatedAt];
+  }
   await mergeVersionedSettings(write, [festival]);
   return festival;
 }
@@ -42,5 +46,17 @@ export async function editFestival(
 export async function switchModule(write: FestivalWrite, { module, isEnabled }: ModuleRequest): Promise<Festival> {
   const festival = await getSetting(write, 'festival', write.festivalId);
   if (festival.modules[module] === isEnabled) return festival;
+  if (module === 'fiscal' && getFiscalMode(festival) === 'mandatory') {
+    throw new HttpError('fiscalMandatory', `the fiscal module is mandatory for festival ${festival.id}`);
+  }
   return updateFestival(write, festival, { modules: { ...festival.modules, [module]: isEnabled } });
+}
+
+export async function setFiscalMode(write: FestivalWrite, mode: FiscalMode): Promise<Festival> {
+  const festival = await getSetting(write, 'festival', write.festivalId);
+  return updateFestival(write, festival, {
+    modules: { ...festival.modules, fiscal: mode !== 'off' },
+    isFiscalMandatory: mode === 'mandatory',
+    isFiscalOffConfirmed: mode === 'off',
+  });
 }

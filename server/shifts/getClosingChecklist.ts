@@ -4,6 +4,7 @@ import type { ClosingChecklist, UnreachableDevice } from '@wimpel/domain/shifts/
 import { filterRecords } from '@wimpel/domain/sync/records';
 import { listUserAccess } from '../accounts/accountQueries';
 import type { FestivalScope } from '../database/tables';
+import { getSignatureSummary, type ReportScope } from '../fiscal/signatureReport';
 import { listReviewItems } from '../review/listReviewItems';
 import { listShifts } from './shiftQueries';
 
@@ -50,10 +51,11 @@ async function listUnreachableDevices(scope: FestivalScope, nowMs: number): Prom
   return contacts.filter(({ deviceId, userId }) => sellerIds.includes(userId) && !settledDeviceIds.includes(deviceId));
 }
 
-export async function getClosingChecklist(scope: FestivalScope, nowMs: number): Promise<ClosingChecklist> {
+export async function getClosingChecklist(scope: ReportScope, nowMs: number): Promise<ClosingChecklist> {
   return {
     openShifts: (await listShifts(scope)).filter((shift) => shift.closedAt === null),
     unreachableDevices: await listUnreachableDevices(scope, nowMs),
     unreviewedCount: (await listReviewItems(scope)).length,
+    unexplainedCount: (await getSignatureSummary(scope, nowMs)).unexplainedCount,
   };
 }

@@ -21,20 +21,38 @@ export async function loadShiftTotals(
   return new Map(rows.map(({ shiftId, totals }) => [shiftId, totals]));
 }
 
+/** Returns the festival's shifts that match `filter`, each with the closing that counts. */
+export async function listShiftSummaries(scope: FestivalScope, filter: { id?: string } = {}): Promise<ShiftSummary[]> {
+  const { db, clubId, festivalId } = scope;
+  const rows = await db
+    .selectFrom('shifts')
+    .select(['id', 'number', 'registerId', 'userId', 'openedAt', 'floatCents', 'softwareVersion'])
+    .select((builder) =>
+      builder
+        .selectFrom('records')
+        .select('body')
+        .where('records.clubId', '=', clubId)
+        .whereRef('records.id', '=', 'shifts.closingId')
+        .as('body'),
+    )
+    .where((builder) => builder.and({ ...filter, clubId, festivalId }))
+    .execute();
+  const totalsByShiftId = await loadShiftTotals(
+    scope,
+    rows.map((row) => row.id),
+  );
+  return rows.map(({ body, ...shift }) => ({
+    shift,
+    totals: totalsByShiftId.get(shift.id) ?? EMPTY_SHIFT_TOTALS,
+    closing: body?.type === 'shiftClosing' ? body : null,
+  }));
+}
+
 /** Throws 404 if the festival has no such shift. */
 export async function getShiftSummary(scope: FestivalScope, id: string): Promise<ShiftSummary> {
-  const { db, clubId, festivalId } = scope;
-  const row = await db
-    .selectFrom('shifts')
-    .leftJoin('records', (join) => join.onRef('records.id', '=', 'closingId').on('records.clubId', '=', clubId))
-    .select(['shifts.id', 'number', 'registerId', 'userId', 'openedAt', 'floatCents', 'softwareVersion', 'body'])
-    .where((builder) => builder.and({ 'shifts.clubId': clubId, 'shifts.festivalId': festivalId, 'shifts.id': id }))
-    .executeTakeFirst();
-  if (!row) throw new HttpError('notFound', `shift ${id} does not exist`);
-
-  const { body, ...shift } = row;
-  const totals = (await loadShiftTotals(scope, [id])).get(id) ?? EMPTY_SHIFT_TOTALS;
-  return { shift, totals, closing: body?.type === 'shiftClosing' ? body : null };
+  const [summary] = await listShiftSummaries(scope, { id });
+  if (!summary) throw new HttpError('notFound', `shift ${id} does not exist`);
+  return summary;
 }
 
 /** Returns the open shifts, then the closed ones, each newest first. */
