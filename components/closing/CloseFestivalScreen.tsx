@@ -1,6 +1,8 @@
+import { getFiscalMode } from '@wimpel/domain/fiscal/fiscalMode';
 import type { ClosingChecklist } from '@wimpel/domain/shifts/closingChecklist';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OutageCauseSheet } from '@/components/fiscal/OutageCauseSheet';
 import { FestivalScreen } from '@/components/shell/FestivalScreen';
 import { QueryBody } from '@/components/shell/QueryBody';
 import { Button, type ButtonProps } from '@/components/ui/Button';
@@ -16,7 +18,10 @@ import { useChecklistSections } from './useChecklistSections';
 
 function Checklist({ checklist }: { checklist: ClosingChecklist }): ReactElement {
   const { t } = useTranslation();
-  const isClosed = useFestival().status === 'closed';
+  const festival = useFestival();
+  const isClosed = festival.status === 'closed';
+  const needsCause = getFiscalMode(festival) === 'mandatory' && checklist.unexplainedCount > 0;
+  const [isRecordingCause, setIsRecordingCause] = useState(false);
   const { mutate: changeStatus, isPending, error } = useChangeFestivalStatus();
   const [tableNo, setTableNo] = useState<number | null>(null);
   const [isConfirming, setIsConfirming] = useState(false);
@@ -33,9 +38,12 @@ function Checklist({ checklist }: { checklist: ClosingChecklist }): ReactElement
   ) : (
     <Notice tone="amber" message={t('closing.openPoints', { count: openPointCount })} />
   );
+  const nextStep: ButtonProps = needsCause
+    ? { icon: 'create', label: t('fiscal.recordCause'), onPress: () => setIsRecordingCause(true) }
+    : { icon: 'flag', label: t('closing.title'), onPress: isReady ? closeFestival : () => setIsConfirming(true) };
   const button: ButtonProps = isClosed
     ? { variant: 'secondary', label: t('closing.reopen'), onPress: () => changeStatus('active') }
-    : { icon: 'flag', label: t('closing.title'), onPress: isReady ? closeFestival : () => setIsConfirming(true) };
+    : nextStep;
 
   return (
     <>
@@ -54,6 +62,7 @@ function Checklist({ checklist }: { checklist: ClosingChecklist }): ReactElement
         }
       />
       {tableNo !== null && <UnpaidTableSheet tableNo={tableNo} onClose={() => setTableNo(null)} />}
+      {isRecordingCause && <OutageCauseSheet onClose={() => setIsRecordingCause(false)} />}
       {isConfirming && (
         <ConfirmSheet
           title={t('closing.openPoints', { count: openPointCount })}

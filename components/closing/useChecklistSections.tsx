@@ -1,3 +1,4 @@
+import { hasSigningPeriods } from '@wimpel/domain/fiscal/signingPeriods';
 import type { ClosingChecklist } from '@wimpel/domain/shifts/closingChecklist';
 import { compact, sumBy, uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
@@ -10,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import type { ListSection } from '@/components/ui/SectionListBody';
 import { Text } from '@/components/ui/Text';
 import { useFormatMoment } from '@/hooks/cash/useFormatMoment';
+import { useFestival } from '@/hooks/festival/useFestivalView';
 import { useGetUserName } from '@/hooks/festival/useGetUserName';
 import { useOpenTables } from '@/hooks/tables/useOpenTables';
 import { useFormatMoney } from '@/hooks/useLanguage';
@@ -29,7 +31,8 @@ export function useChecklistSections(
   const formatMoment = useFormatMoment();
   const getUserName = useGetUserName();
   const unpaidTables = useOpenTables().filter((table) => table.dueCents > 0);
-  const { openShifts, unreachableDevices, unreviewedCount } = checklist;
+  const hasSignatures = hasSigningPeriods(useFestival());
+  const { openShifts, unreachableDevices, unreviewedCount, unexplainedCount } = checklist;
 
   const tableRows = unpaidTables.map(({ tableNo, dueCents, lines }) => (
     <ListRow
@@ -63,12 +66,24 @@ export function useChecklistSections(
       href="/review"
     />
   );
-  const groups = [
+  const signatureRow = (
+    <LinkRow
+      key="signatures"
+      title={t('fiscal.unsignedCount', { count: unexplainedCount })}
+      summary={t('closing.unsignedHint')}
+      icon="shield-half"
+      tone="amber"
+      href="/reports/signatures"
+    />
+  );
+  const allGroups = [
     { key: 'tables', rows: tableRows },
     { key: 'shifts', rows: openShifts.map((shift) => <ShiftRow key={shift.id} shift={shift} />) },
     { key: 'devices', rows: deviceRows },
     { key: 'review', rows: compact([unreviewedCount > 0 && reviewRow]) },
+    { key: 'signatures', rows: compact([unexplainedCount > 0 && signatureRow]) },
   ] as const;
+  const groups = allGroups.filter(({ key }) => key !== 'signatures' || hasSignatures);
 
   return {
     sections: groups.map(({ key, rows }) => ({

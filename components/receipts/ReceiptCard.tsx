@@ -1,16 +1,28 @@
-import type { ReceiptLayout } from '@wimpel/domain/receipts/buildReceiptLayout';
-import type { ReactElement } from 'react';
+import type { ReceiptLayout, ReceiptRow } from '@wimpel/domain/receipts/buildReceiptLayout';
+import type { ReactElement, ReactNode } from 'react';
 import { Card, Divider } from '@/components/ui/Card';
-import { Column } from '@/components/ui/Layout';
+import { Column, Row } from '@/components/ui/Layout';
 import { LeaderRow } from '@/components/ui/LeaderRow';
 import { Text } from '@/components/ui/Text';
 import { Captions, TotalRow } from './ReceiptRows';
 
-export function ReceiptCard({ layout }: { layout: ReceiptLayout }): ReactElement {
+interface ReceiptCardProps {
+  layout: ReceiptLayout;
+  badge: ReactNode;
+}
+
+function formatRow({ label, amount }: ReceiptRow): string {
+  return `${label}: ${amount}`;
+}
+
+export function ReceiptCard({ layout, badge }: ReceiptCardProps): ReactElement {
   return (
     <Card>
       <Column gap="none">
-        <Text variant="strong">{layout.sellerName}</Text>
+        <Row wraps gap="xs" justify="space-between">
+          <Text variant="strong">{layout.sellerName}</Text>
+          {badge}
+        </Row>
         <Captions lines={[...layout.sellerDetails, layout.issuedAt]} />
       </Column>
       <Column>
@@ -25,7 +37,7 @@ export function ReceiptCard({ layout }: { layout: ReceiptLayout }): ReactElement
           <LeaderRow key={row.label} {...row} />
         ))}
       </Column>
-      <Captions lines={[...layout.vatRows.map(({ label, amount }) => `${label}: ${amount}`), ...layout.notes]} />
+      <Captions lines={[...layout.vatRows.map(formatRow), ...layout.notes, ...layout.fiscalRows.map(formatRow)]} />
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { isReversible } from '@wimpel/domain/receipts/reversedQuantities';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { SignatureBadge } from '@/components/fiscal/SignatureBadge';
 import { FestivalScreen } from '@/components/shell/FestivalScreen';
 import type { TableProps } from '@/components/tables/TableRoute';
 import { ActionSheet } from '@/components/ui/ActionSheet';
@@ -16,11 +17,13 @@ import { IconButton } from '@/components/ui/IconButton';
 import { IconCircle } from '@/components/ui/IconCircle';
 import { ListRow } from '@/components/ui/ListRow';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useSignatureState } from '@/hooks/receipts/useSignatureState';
 import { useTableLines } from '@/hooks/tables/useTableLines';
 import { useFormatMoney, useLanguage } from '@/hooks/useLanguage';
 import { CashInstruction } from './CashInstruction';
 import { ReceiptActions } from './ReceiptActions';
 import { ReceiptCard } from './ReceiptCard';
+import { SignatureCard } from './SignatureCard';
 
 function NextSteps({ tableNo }: TableProps): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +47,8 @@ export function ReceiptScreen({ receipt, reversals }: ReceiptDetails): ReactElem
   const language = useLanguage();
   const isNew = useLocalSearchParams().isNew === 'true';
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const layout = buildReceiptLayout(receipt, language);
+  const { signatureState, isLoading } = useSignatureState(receipt);
+  const layout = buildReceiptLayout(receipt, language, signatureState);
   const { tableNo, reversal: original } = receipt;
   const nextSteps =
     tableNo === null ? (
@@ -65,8 +69,13 @@ export function ReceiptScreen({ receipt, reversals }: ReceiptDetails): ReactElem
     >
       <ScrollBody footer={isNew && <DoubleTapGuard>{nextSteps}</DoubleTapGuard>}>
         {isNew && <CashInstruction receipt={receipt} />}
-        <ReceiptCard layout={layout} />
+        <ReceiptCard
+          layout={buildReceiptLayout(receipt, language)}
+          badge={!isLoading && <SignatureBadge status={signatureState.status} />}
+        />
         <ReceiptActions receipt={receipt} layout={layout} />
+        {/* Below the actions, so that they do not move when the signature arrives. */}
+        {!isLoading && <SignatureCard state={signatureState} timeZone={receipt.seller.timeZone} />}
         {original && (
           <ListCard>
             <ListRow

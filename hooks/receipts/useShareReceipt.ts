@@ -5,5 +5,5 @@ import { createReceiptPdf } from '@/services/documents/cashDocuments';
 
 export function useShareReceipt(layout: ReceiptLayout): () => void {
   const { adapters } = useAppContext();
-  return useAction(() => adapters.sharePdf(createReceiptPdf(layout)));
+  return useAction(async () => adapters.sharePdf(await createReceiptPdf(layout)));
 }

@@ -1,6 +1,7 @@
 import { API_ERROR_STATUS, type ApiErrorBody } from '@wimpel/domain/common/apiErrors';
 import type { CoreAdapters } from '@/types/adapters';
 import { ApiError, ConnectionError } from './errors';
+import { readDownload, type DownloadOptions } from './readDownload';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
 
@@ -14,6 +15,8 @@ export interface ApiRequest {
   acceptedStatuses?: number[];
   /** The request may be sent again to the other node after a failure. The default is true for GET only. */
   isRepeatable?: boolean;
+  /** The response is a file. `timeoutMs` then applies to each pause between its parts. */
+  download?: DownloadOptions;
 }
 
 export interface RequestTarget {
@@ -23,7 +26,7 @@ export interface RequestTarget {
   signal?: AbortSignal;
 }
 
-interface JsonResponse {
+interface ParsedResponse {
   status: number;
   body: unknown;
 }
@@ -40,30 +43,36 @@ function isErrorBody(body: unknown): body is ApiErrorBody {
 }
 
 /** The timeout covers reading the body. A body that is not JSON, such as a captive portal's page, is a failure. */
-async function fetchJson(
+async function fetchBody(
   { fetch, serverUrl, accessToken, signal }: RequestTarget,
   request: ApiRequest,
-): Promise<JsonResponse> {
-  const { method, path, body, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
+): Promise<ParsedResponse> {
+  const { method, path, body, download, timeoutMs = DEFAULT_TIMEOUT_MS } = request;
   const headers: Record<string, string> = {};
   if (accessToken) headers.authorization = `Bearer ${accessToken}`;
   if (body !== undefined) headers['content-type'] = 'application/json';
 
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  const timer = setTimeout(abortRequest, timeoutMs);
+  let timer = setTimeout(abortRequest, timeoutMs);
+  function reportProgress(receivedBytes: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(abortRequest, timeoutMs);
+    download?.onProgress(receivedBytes);
+  }
   if (signal?.aborted) abortRequest();
   signal?.addEventListener('abort', abortRequest);
   try {
-    const response = await fetch(buildUrl(serverUrl, request), {
+    const response = await (download?.fetch ?? fetch)(buildUrl(serverUrl, request), {
       method,
       headers,
       body: JSON.stringify(body),
       signal: controller.signal,
     });
+    if (download && response.ok) return { status: response.status, body: await readDownload(response, reportProgress) };
     return { status: response.status, body: response.status === 204 ? null : await response.json() };
   } catch (cause) {
-    throw new ConnectionError(`${method} ${path} received no JSON response`, { cause });
+    throw new ConnectionError(`${method} ${path} received no usable response`, { cause });
   } finally {
     clearTimeout(timer);
     signal?.removeEventListener('abort', abortRequest);
@@ -72,7 +81,7 @@ async function fetchJson(
 
 /** Returns the response body. Throws an `ApiError` for a refusal and a `ConnectionError` otherwise. */
 export async function sendRequest<Body>(target: RequestTarget, request: ApiRequest): Promise<Body> {
-  const { status, body } = await fetchJson(target, request);
+  const { status, body } = await fetchBody(target, request);
   if (status < 300) return body as Body;
   if (isErrorBody(body)) throw new ApiError(body);
   if (request.acceptedStatuses?.includes(status)) return body as Body;

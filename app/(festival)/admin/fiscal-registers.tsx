@@ -1,0 +1,1 @@
+export { RegisterListScreen as default } from '@/components/fiscal/RegisterListScreen';

@@ -1,0 +1,1 @@
+export { FiscalSettingsScreen as default } from '@/components/fiscal/FiscalSettingsScreen';

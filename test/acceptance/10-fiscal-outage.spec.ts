@@ -1,0 +1,36 @@
+import { expect, test } from '../browser/fixtures';
+import { readQrCode } from '../browser/readQrCode';
+import { renderSharedPdf } from '../browser/renderSharedPdf';
+import { FISCAL_OPTIONS } from '../support/fiscalActions';
+
+test.use({ festivalOptions: FISCAL_OPTIONS });
+
+test.beforeEach(({ festival }) => festival.bookOrder(7, [[1, 'Beer']]));
+
+test('a receipt is unsigned while the module is down and signed after it returns', async ({ openAppAs, server }) => {
+  const waiter = await openAppAs('waiter');
+  server.fiscalSigner.mode = 'down';
+
+  await waiter.openBill(7);
+  await waiter.press('Take €4.00');
+  await expect(waiter.getText('Unsigned')).toBeVisible();
+  server.fiscalSigner.mode = 'up';
+
+  await expect(waiter.getText('Signed late')).toBeVisible();
+  await expect(waiter.getText(/^TSE outage\. Signed late on /)).toBeVisible();
+});
+
+test('a signed receipt shows its signature on the screen and in the PDF', async ({ openAppAs }) => {
+  const waiter = await openAppAs('waiter', { deviceScaleFactor: 3 });
+
+  await waiter.openBill(7);
+  await waiter.press('Take €4.00');
+  await expect(waiter.getText('Signed')).toBeVisible();
+  await waiter.getText('TSE signature').scrollIntoViewIfNeeded();
+
+  expect(await readQrCode(waiter.getByRole('img', 'TSE QR code'))).toContain(
+    ';Beleg^4.00_0.00_0.00_0.00_0.00^4.00:Bar;2;',
+  );
+  await waiter.press('Share');
+  expect((await renderSharedPdf(waiter, 'signed-receipt'))[0]).toContain('TSE transaction 2');
+});
