@@ -10,7 +10,7 @@ import { getSetting } from '../settings/settingQueries';
 import { listShiftSummaries } from '../shifts/shiftQueries';
 import { assignClosings, type Closing, type RecordKey } from './assignClosings';
 
-const PAGE_SIZE = 10_000;
+const PAGE_SIZE = 2000;
 
 /** What an export contains. Records are immutable, so it stays valid while sales continue. */
 export interface ExportPlan extends FestivalScope {

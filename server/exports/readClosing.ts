@@ -2,11 +2,13 @@ import { createCashTransaction } from '@wimpel/domain/fiscal/listTransactions';
 import { sumLines } from '@wimpel/domain/fiscal/fiscalTransaction';
 import { calculateExpectedCash } from '@wimpel/domain/shifts/shiftTotals';
 import { chunk, noop, sumBy } from 'es-toolkit';
-import { loadJournal, type Journal, type JournalEntry } from '../fiscal/loadJournal';
+import type { Journal, JournalEntry, loadJournal } from '../fiscal/loadJournal';
 import type { Closing } from './assignClosings';
 import type { ExportPlan } from './loadExportPlan';
 
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 100;
+
+type JournalLoader = typeof loadJournal;
 
 export interface ExportEntry extends JournalEntry {
   /** The export calculated the transaction, so it was never signed. */
@@ -36,12 +38,12 @@ function createCorrection({ summary, createdAt }: Closing, bookedDifferenceCents
 }
 
 /** Yields one journal per batch. PostgreSQL reads the next batch while the caller processes the current one. */
-async function* readJournals(plan: ExportPlan, closing: Closing): AsyncGenerator<Journal> {
+async function* readJournals(plan: ExportPlan, closing: Closing, loadBatch: JournalLoader): AsyncGenerator<Journal> {
   const { isSmallBusiness } = closing.summary?.closing?.seller ?? plan.club;
   const recordIds = closing.records.map((record) => record.id);
   let current: Promise<Journal> | undefined;
   for (const batch of chunk(recordIds, BATCH_SIZE)) {
-    const next = loadJournal(plan, batch, isSmallBusiness);
+    const next = loadBatch(plan, batch, isSmallBusiness);
     // It is awaited only later, or never if the download is cancelled.
     next.catch(noop);
     if (current) yield await current;
@@ -51,9 +53,13 @@ async function* readJournals(plan: ExportPlan, closing: Closing): AsyncGenerator
 }
 
 /** Yields the closing's transactions in bounded batches, oldest first. */
-export async function* readClosing(plan: ExportPlan, closing: Closing): AsyncGenerator<ExportBatch> {
+export async function* readClosing(
+  plan: ExportPlan,
+  closing: Closing,
+  loadBatch: JournalLoader,
+): AsyncGenerator<ExportBatch> {
   let bookedDifferenceCents = 0;
-  for await (const journal of readJournals(plan, closing)) {
+  for await (const journal of readJournals(plan, closing, loadBatch)) {
     const closingEntries = journal.entries.filter(({ record }) => record.type === 'shiftClosing');
     bookedDifferenceCents += sumBy(closingEntries, ({ transaction }) => sumLines(transaction.lines));
     yield journal;

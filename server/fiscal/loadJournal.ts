@@ -3,7 +3,6 @@ import type { FiscalTransaction } from '@wimpel/domain/fiscal/fiscalTransaction'
 import { isFiscalRecord, listTransactions, type FiscalRecord } from '@wimpel/domain/fiscal/listTransactions';
 import { getProcessType } from '@wimpel/domain/fiscal/processData';
 import type { StampedRecord } from '@wimpel/domain/sync/records';
-import { groupBy } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { FestivalScope } from '../database/tables';
 import { loadOrderedLines, type OrderedLines } from './loadOrderedLines';
@@ -26,8 +25,13 @@ async function loadRecords({ db, clubId, festivalId }: FestivalScope, ids: strin
       select body from records where id = requested.id and club_id = ${clubId} and festival_id = ${festivalId}
       offset 0
     ) as stored
-    order by position`.execute(db);
-  return rows.map((row) => row.body).filter(isFiscalRecord);
+    order by position`.execute(db.withoutPlugins());
+  // Without plugins, `rows` is the driver's own array, which lives until the next full garbage collection.
+  // Emptying it lowers an export's peak memory.
+  return rows
+    .splice(0)
+    .map((row) => row.body)
+    .filter(isFiscalRecord);
 }
 
 /**
@@ -39,21 +43,40 @@ export async function loadJournal(
   recordIds: string[],
   isSmallBusiness: boolean,
 ): Promise<Journal> {
-  const [records, allSignatures] = await Promise.all([loadRecords(scope, recordIds), loadSignatures(scope, recordIds)]);
+  const [records, signatures] = await Promise.all([loadRecords(scope, recordIds), loadSignatures(scope, recordIds)]);
   const orderedLines = await loadOrderedLines(scope, records);
-  const signaturesByRecordId = groupBy(allSignatures, (signature) => signature.recordId);
+  const signaturesByKey = new Map(
+    signatures.map((signature) => [signature.recordId + signature.processType, signature]),
+  );
+  const findSignature = (record: FiscalRecord, processType: Signature['processType']): Signature | undefined =>
+    signaturesByKey.get(record.id + processType);
 
   const entries = records.flatMap((record) => {
-    const signatures = signaturesByRecordId[record.id] ?? [];
     const transactions = listTransactions(record, {
-      isSmallBusiness: signatures.at(-1)?.isSmallBusiness ?? isSmallBusiness,
+      isSmallBusiness: findSignature(record, 'Kassenbeleg-V1')?.isSmallBusiness ?? isSmallBusiness,
       findLine: (lineId) => orderedLines.linesById.get(lineId),
     });
     return transactions.map((transaction) => ({
       record,
       transaction,
-      signature: signatures.find(({ processType }) => processType === getProcessType(transaction)),
+      signature: findSignature(record, getProcessType(transaction)),
     }));
   });
   return { ...orderedLines, entries };
+}
+
+/** A faster `loadJournal` without signatures, for cash movements only. Their records hold all that they need. */
+export async function loadCashJournal(
+  scope: FestivalScope,
+  recordIds: string[],
+  isSmallBusiness: boolean,
+): Promise<Journal> {
+  const entries = (await loadRecords(scope, recordIds)).flatMap((record) =>
+    listTransactions(record, { isSmallBusiness, findLine: () => undefined }).map((transaction) => ({
+      record,
+      transaction,
+      signature: undefined,
+    })),
+  );
+  return { entries, linesById: new Map(), visitIdsByOrderId: new Map() };
 }

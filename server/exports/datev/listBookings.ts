@@ -9,6 +9,7 @@ import {
 import type { FiscalRecord } from '@wimpel/domain/fiscal/listTransactions';
 import { getRegisterCode } from '@wimpel/domain/registers/registerState';
 import { compact, sortBy } from 'es-toolkit';
+import { loadCashJournal } from '../../fiscal/loadJournal';
 import type { Closing } from '../assignClosings';
 import { createTimeFormatter } from '../createTimeFormatter';
 import type { ExportPlan } from '../loadExportPlan';
@@ -63,7 +64,7 @@ async function listClosingBookings(plan: ExportPlan, closing: Closing): Promise<
   const cashRecords = closing.records.filter((record) => record.shiftId !== null);
   const bookings = new Map<string, CashBooking>();
 
-  for await (const { entries } of readClosing(plan, { ...closing, records: cashRecords })) {
+  for await (const { entries } of readClosing(plan, { ...closing, records: cashRecords }, loadCashJournal)) {
     for (const entry of entries) {
       // All counts of a shift share one date, so that they add up to one difference.
       const { createdAt } = entry.record.type === 'shiftClosing' ? closing : entry.record;

@@ -1,4 +1,3 @@
-import { formatPlainAmount } from '@wimpel/domain/formatting/formatMoney';
 import { quoteText } from '../csvFields';
 
 /** A spreadsheet evaluates a cell that starts with one of these. */
@@ -27,9 +26,15 @@ export function defineNumber(accuracy = 0): Column<number> {
   return { accuracy, formatValue: (value) => (typeof value === 'number' ? value + decimals : '') };
 }
 
+/** Integer arithmetic, because `toFixed` is slow for an export's million amounts. */
+function formatCents(cents: number): string {
+  const magnitude = Math.abs(cents);
+  return `${cents < 0 ? '-' : ''}${Math.floor(magnitude / 100)},${String(magnitude % 100).padStart(2, '0')}`;
+}
+
 /** For cents, which are written with two decimals whatever the column allows. */
 export function defineAmount(accuracy: 2 | 5): Column<number> {
-  return { accuracy, formatValue: (cents) => (typeof cents === 'number' ? formatPlainAmount(cents, 'de') : '') };
+  return { accuracy, formatValue: (cents) => (typeof cents === 'number' ? formatCents(cents) : '') };
 }
 
 export const FLAG: Column<boolean> = { maxLength: 1, formatValue: (isSet) => (isSet ? '"1"' : '"0"') };

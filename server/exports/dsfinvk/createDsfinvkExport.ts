@@ -4,6 +4,7 @@ import { Readable } from 'node:stream';
 import { createFileName } from '@wimpel/domain/documents/createFileName';
 import { hasTaxDetails } from '@wimpel/domain/fiscal/fiscalMode';
 import { getRegisterSerial } from '@wimpel/domain/fiscal/registerSerial';
+import { loadJournal } from '../../fiscal/loadJournal';
 import { HttpError } from '../../http/HttpError';
 import type { ExportFile } from '../ExportFile';
 import { getExportTitle, type ExportPlan } from '../loadExportPlan';
@@ -34,7 +35,7 @@ async function* generateArchive(context: ExportContext): AsyncGenerator<Buffer> 
     };
     const output = { context, closing, addRow: files.bindClosing(closingKey) };
     const writer = new ClosingWriter(output, lastIdsByRegister.get(closing.registerId) ?? 0);
-    for await (const batch of readClosing(context, closing)) {
+    for await (const batch of readClosing(context, closing, loadJournal)) {
       for (const entry of batch.entries) {
         references.addTransaction(entry, { closingKey, id: writer.writeEntry(entry, batch) });
       }
