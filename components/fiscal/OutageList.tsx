@@ -1,5 +1,6 @@
 import type { OutageLog } from '@wimpel/domain/fiscal/signatureReport';
 import { getRegisterCode } from '@wimpel/domain/registers/registerState';
+import { uniq } from 'es-toolkit';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryBody } from '@/components/shell/QueryBody';
@@ -18,7 +19,7 @@ function LogEntries({ outages, causes, hasMore }: OutageLog): ReactElement {
   const getUserName = useGetUserName();
   const formatPeriod = (startedAt: string, endedAt: string | null): string =>
     endedAt
-      ? `${formatMoment(startedAt)} – ${formatMoment(endedAt)}`
+      ? uniq([formatMoment(startedAt), formatMoment(endedAt)]).join(' – ')
       : t('fiscal.since', { time: formatMoment(startedAt) });
 
   if (outages.length === 0 && causes.length === 0) {

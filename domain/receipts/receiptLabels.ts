@@ -18,7 +18,7 @@ const GERMAN_LABELS = {
   paidOut: 'Bar ausgezahlt',
   firstOrder: 'Erste Bestellung',
   smallBusiness: 'Steuerbefreiung für Kleinunternehmer (§ 19 UStG)',
-  registerSerial: 'Kassen-Seriennummer',
+  registerSerial: 'Kassen-SN',
   transactionNumber: 'TSE-Transaktion',
   signatureCounter: 'Signaturzähler',
   transactionStart: 'TSE-Start',

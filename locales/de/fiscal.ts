@@ -3,7 +3,7 @@ import type * as en from '../en';
 export const fiscal: typeof en.fiscal = {
   title: 'TSE',
   legalDuty:
-    'Jede elektronische Kasse braucht laut Gesetz eine zertifizierte TSE, auch im Verein (§ 146a AO). Wer ohne sie kassiert, riskiert bis zu 25.000\u00a0€ Bußgeld.',
+    'Jede elektronische Kasse braucht laut Gesetz eine zertifizierte TSE, auch im Verein (§\u00a0146a AO). Wer ohne sie kassiert, riskiert bis zu 25.000\u00a0€ Bußgeld.',
   disclaimer:
     'Wimpel selbst ist nicht zertifiziert und ersetzt keine Steuerberatung. Frag euer Steuerbüro, was für den Verein gilt.',
   modes: {

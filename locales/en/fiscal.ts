@@ -1,7 +1,7 @@
 export const fiscal = {
   title: 'Fiscal module',
   legalDuty:
-    'German law requires a certified fiscal module (TSE) for every electronic cash register, a club’s included (§ 146a AO). Selling without one can be fined up to €25,000.',
+    'German law requires a certified fiscal module (TSE) for every electronic cash register, a club’s included (§\u00a0146a AO). Selling without one can be fined up to €25,000.',
   disclaimer: 'Wimpel itself is not certified and gives no tax advice. Ask your tax adviser what applies to your club.',
   modes: {
     off: 'Off',
@@ -65,7 +65,7 @@ export const fiscal = {
     signedLate: 'No receipt was signed late',
     outages: 'No outages',
   },
-  signedOnTime: 'Receipts signed at once',
+  signedOnTime: 'Receipts signed on time',
   signedAt: 'Signed {{time}}',
   unsignedCount_one: '{{count}} unsigned receipt',
   unsignedCount_other: '{{count}} unsigned receipts',
