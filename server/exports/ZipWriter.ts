@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { finished } from 'node:stream/promises';
 import { constants, crc32, createDeflateRaw } from 'node:zlib';
 import { Zip, type ZipInputFile } from 'fflate';
@@ -29,9 +30,9 @@ export class ZipEntry implements ZipInputFile {
     this.pendingText = '';
     this.size += bytes.length;
     this.crc = crc32(bytes, this.crc);
-    await new Promise<void>((resolve, reject) =>
-      this.deflate.write(bytes, (error) => (error ? reject(error) : resolve())),
-    );
+    // Waiting for the previous write, not this one, lets the caller format more rows while zlib works.
+    if (this.deflate.writableNeedDrain) await once(this.deflate, 'drain');
+    this.deflate.write(bytes);
   }
 
   async close(): Promise<void> {
