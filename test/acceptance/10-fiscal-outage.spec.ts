@@ -1,7 +1,8 @@
 import { expect, test } from '../browser/fixtures';
 import { readQrCode } from '../browser/readQrCode';
 import { renderSharedPdf } from '../browser/renderSharedPdf';
-import { FISCAL_OPTIONS } from '../support/fiscalActions';
+import { bookSale, FISCAL_OPTIONS } from '../support/fiscalActions';
+import { putFestivalRoute } from '../support/putFestivalRoute';
 
 test.use({ festivalOptions: FISCAL_OPTIONS });
 
@@ -33,4 +34,20 @@ test('a signed receipt shows its signature on the screen and in the PDF', async 
   );
   await waiter.press('Share');
   expect((await renderSharedPdf(waiter, 'signed-receipt'))[0]).toContain('TSE transaction 2');
+});
+
+test('a mandatory festival closes once the outage’s cause is recorded', async ({ openAppAs, server, festival }) => {
+  server.fiscalSigner.mode = 'down';
+  await putFestivalRoute(festival, '/fiscal/mode', { mode: 'mandatory' });
+  await bookSale(festival);
+  const admin = await openAppAs('admin');
+  await admin.page.goto('/admin/close');
+
+  await admin.press('Record the cause');
+  await admin.choose('Power cut');
+  await admin.press('Save');
+  await admin.press('Close festival');
+  await admin.press('Close anyway');
+
+  await expect(admin.getText('The festival is closed.')).toBeVisible();
 });
