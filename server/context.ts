@@ -3,6 +3,7 @@ import type { Clock } from '@wimpel/domain/common/time';
 import type { NodeKind } from '@wimpel/domain/nodes/nodes';
 import type { FastifyBaseLogger, LogLevel } from 'fastify';
 import type { Database } from './database/tables';
+import type { CreateFiscalSigner } from './fiscal/FiscalSigner';
 import type { Mailer } from './mail/Mailer';
 import type { AddressPolicy } from './nodes/addressPolicy';
 import type { NodeIdentity } from './nodes/loadNodeIdentity';
@@ -22,6 +23,7 @@ export interface ServerDependencies {
   clock: Clock;
   /** `null` on an on-site node without SMTP. */
   mailer: Mailer | null;
+  createFiscalSigner: CreateFiscalSigner;
   /** How an on-site node reaches the cloud. */
   fetchCloud: (url: string, init: RequestInit) => Promise<Response>;
   resolveAllowedAddress: AddressPolicy;

@@ -3,6 +3,7 @@ import { DEFAULT_NODE_PORT } from '@wimpel/domain/nodes/addresses';
 import type { ServerContext, ServerDependencies } from './context';
 import { connectDatabase } from './database/connectDatabase';
 import { migrateDatabase } from './database/migrateDatabase';
+import { startSigning } from './fiscal/startSigning';
 import { enforceAccess } from './http/access';
 import { createHttpApp, type HttpApp } from './http/createHttpApp';
 import { startWorker } from './jobs/startWorker';
@@ -20,7 +21,7 @@ export interface Server {
   close: () => Promise<void>;
 }
 
-/** Migrates the database and starts the job worker. The caller calls `app.listen`, which also starts replication. */
+/** Migrates the database and starts the job worker. The caller calls `app.listen`, which also starts replication and signing. */
 export async function createServer(dependencies: ServerDependencies): Promise<Server> {
   const app = await createHttpApp(dependencies);
   const { db, pool } = await connectDatabase(dependencies.databaseUrl, app.log);
@@ -28,6 +29,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
 
   let listeningAddress: AddressInfo = { address: '0.0.0.0', family: 'IPv4', port: DEFAULT_NODE_PORT };
   let stopReplication: (() => Promise<void>) | undefined;
+  let stopSigning: (() => Promise<void>) | undefined;
 
   const context: ServerContext = {
     ...dependencies,
@@ -44,9 +46,11 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   app.server.once('listening', () => {
     listeningAddress = app.server.address() as AddressInfo;
     if (context.nodeKind === 'onSite') stopReplication = startReplication(context);
+    stopSigning = startSigning(context);
   });
 
   async function close(): Promise<void> {
+    await stopSigning?.();
     await stopReplication?.();
     await app.close();
     await worker.stop();

@@ -1,4 +1,5 @@
 import { createServer } from './createServer';
+import { ScuSigner } from './fiscal/scu/ScuSigner';
 import { createSmtpMailer } from './mail/createSmtpMailer';
 import { ALLOWED_RANGES, createAddressPolicy } from './nodes/addressPolicy';
 import { loadEnvironment } from './process/loadEnvironment';
@@ -18,6 +19,7 @@ runProgram(async () => {
     logLevel: environment.LOG_LEVEL,
     clock: Date,
     mailer: SMTP_URL && MAIL_FROM ? createSmtpMailer(SMTP_URL, MAIL_FROM) : null,
+    createFiscalSigner: (url) => new ScuSigner(url, createAddressPolicy(ALLOWED_RANGES[nodeKind])),
     legalLinks: { privacyPolicyUrl: environment.PRIVACY_POLICY_URL, imprintUrl: environment.IMPRINT_URL },
     fetchCloud: fetch,
     resolveAllowedAddress: createAddressPolicy(ALLOWED_RANGES[nodeKind]),

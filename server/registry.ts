@@ -4,7 +4,9 @@ import { registerClubRoutes } from './clubs/clubRoutes';
 import { registerAllergenRoutes } from './allergens/allergenRoutes';
 import type { ServerContext } from './context';
 import { registerExpenseRoutes } from './expenses/expenseRoutes';
+import { registerExportRoutes } from './exports/exportRoutes';
 import { registerFestivalRoutes } from './festivals/festivalRoutes';
+import { registerFiscalRoutes } from './fiscal/fiscalRoutes';
 import type { HttpApp } from './http/createHttpApp';
 import type { Job } from './jobs/defineJob';
 import { registerMenuRoutes } from './menu/menuRoutes';
@@ -40,6 +42,8 @@ export const ROUTE_REGISTRARS: ((app: HttpApp, context: ServerContext) => void)[
   registerAllergenRoutes,
   registerSyncRoutes,
   registerCashRoutes,
+  registerFiscalRoutes,
+  registerExportRoutes,
   registerVoucherRoutes,
 ];
 

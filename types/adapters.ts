@@ -76,6 +76,8 @@ export interface Adapters extends CoreAdapters {
   /** Fills its parent, and asks for the camera permission when it is mounted. */
   QrCamera: ComponentType<QrCameraProps>;
   openSystemSettings: () => void;
+  /** Like `fetch`, with a body that can be read while it arrives. */
+  fetchStream: CoreAdapters['fetch'];
   sharePdf: (document: PdfDocument) => Promise<void>;
   shareFile: (file: SharedFile) => Promise<void>;
   shareText: (text: string) => Promise<unknown>;

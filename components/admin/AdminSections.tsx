@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AllergensAdminRow } from '@/components/allergens/AllergensAdminRow';
 import { ExpensesAdminRow } from '@/components/expenses/ExpensesAdminRow';
 import { DetailsAdminRow, ModulesAdminRow, StatusAdminRow } from '@/components/festivals/FestivalAdminRows';
+import { FiscalAdminRow } from '@/components/fiscal/FiscalAdminRow';
 import { ArchiveAdminRow, ArticlesAdminRow, CategoriesAdminRow } from '@/components/menu/MenuAdminRows';
 import { ConnectionAdminRow } from '@/components/nodes/ConnectionAdminRow';
 import { OwnConsumptionAdminRow, RecipesAdminRow, StockAdminRow } from '@/components/stock/StockAdminRows';
@@ -34,7 +35,10 @@ export function AdminSections(): ReactElement {
           { component: StatusAdminRow },
         ]}
       />
-      <AdminSection title={t('nodes.equipment')} rows={[{ component: ConnectionAdminRow }]} />
+      <AdminSection
+        title={t('nodes.equipment')}
+        rows={[{ component: ConnectionAdminRow }, { component: FiscalAdminRow }]}
+      />
       <AdminSection
         title={t('stock.adminSection')}
         rows={[

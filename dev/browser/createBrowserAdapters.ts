@@ -25,6 +25,7 @@ export function createBrowserAdapters(serverUrl: string): Adapters {
     DatePicker: BrowserDatePicker,
     QrCamera: BrowserQrCamera,
     openSystemSettings: noop,
+    fetchStream: (url, init) => fetch(url, init),
     sharePdf,
     shareFile,
     shareText: (text) => navigator.clipboard.writeText(text),

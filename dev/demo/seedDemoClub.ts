@@ -9,6 +9,7 @@ import { seedCash } from './seedCash';
 import { seedClub, seedFestival, type AccountSeed, type FestivalSeed } from './seedClub';
 import { seedOpenTables } from './seedOpenTables';
 import { seedStock, seedStockCount } from './seedStock';
+import { seedTaxSettings } from './seedTaxSettings';
 
 const DISPLAY_NAMES: Record<Role, string> = { admin: 'Martina', waiter: 'Lena', counter: 'Jonas', cashier: 'Herbert' };
 
@@ -32,7 +33,8 @@ export async function seedDemoClub(context: ServerContext): Promise<void> {
   if (await findCredential(context.db, accounts.admin.email)) return;
 
   const today = new Date(context.clock.now());
-  const club = await seedClub(context, 'Musikverein Lindach', accounts);
+  const newClub = await seedClub(context, 'Musikverein Lindach', accounts);
+  const club = { ...newClub, club: await seedTaxSettings(context, newClub.clubId) };
   const activeFestival = await seedFestival(context, club, createFestivalSeed('Dorffest', today, 3), DEMO_MENU);
   const stockedFestival = await seedStock(context, activeFestival);
   await seedStockCount(context, stockedFestival);

@@ -1,12 +1,15 @@
 import type { ServerDependencies } from '@wimpel/server/context';
 import { createAddressPolicy } from '@wimpel/server/nodes/addressPolicy';
+import { FakeFiscalSigner } from '../fakes/FakeFiscalSigner';
 import { FakeMailer } from '../fakes/FakeMailer';
 
 export interface DevDependencies extends ServerDependencies {
   mailer: FakeMailer;
+  fiscalSigner: FakeFiscalSigner;
 }
 
 export function createDevDependencies(databaseUrl: string): DevDependencies {
+  const fiscalSigner = new FakeFiscalSigner();
   return {
     nodeKind: 'cloud',
     configuredUrl: null,
@@ -16,6 +19,8 @@ export function createDevDependencies(databaseUrl: string): DevDependencies {
     logLevel: 'warn',
     clock: Date,
     mailer: new FakeMailer(),
+    fiscalSigner,
+    createFiscalSigner: () => fiscalSigner,
     legalLinks: { privacyPolicyUrl: 'http://localhost/privacy', imprintUrl: 'http://localhost/imprint' },
     fetchCloud: fetch,
     resolveAllowedAddress: createAddressPolicy(['loopback'], async (name) =>

@@ -17,6 +17,7 @@ export async function startDevOnSiteNode(cloud: ServerContext, databaseUrl: stri
     ...createDevDependencies(databaseUrl),
     nodeKind: 'onSite',
     mailer: null,
+    createFiscalSigner: cloud.createFiscalSigner,
     // Phones are given the cloud's address in the Wi-Fi. This node reaches it over loopback.
     fetchCloud: (url, init) => fetch(Object.assign(new URL(url), { hostname: '127.0.0.1' }).href, init),
   });

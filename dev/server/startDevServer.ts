@@ -4,15 +4,18 @@ import { seedDemoClub } from '../demo/seedDemoClub';
 import { FakeMailer } from '../fakes/FakeMailer';
 import { createDevDependencies } from './createDevDependencies';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases';
+import { registerFakeSignerRoute } from './registerFakeSignerRoute';
 
 export const DEV_SERVER_PORT = Number(process.env.PORT ?? 3000);
 
 export async function startDevServer(databaseUrl = DEV_DATABASE_URL): Promise<Server> {
   await createDatabaseIfMissing(databaseUrl);
+  const dependencies = createDevDependencies(databaseUrl);
   const server = await createServer({
-    ...createDevDependencies(databaseUrl),
+    ...dependencies,
     mailer: new FakeMailer(({ to, subject, text }) => console.log(`\nE-mail to ${to}: ${subject}\n${text}\n`)),
   });
+  registerFakeSignerRoute(server.app, dependencies.fiscalSigner);
   await seedDemoClub(server.context);
   // All interfaces, so that a phone in the same Wi-Fi reaches it.
   await server.app.listen({ host: '0.0.0.0', port: DEV_SERVER_PORT });
@@ -20,5 +23,6 @@ export async function startDevServer(databaseUrl = DEV_DATABASE_URL): Promise<Se
   console.log(`\nServer: http://localhost:${DEV_SERVER_PORT}\nLogins:`);
   for (const { role, email, password } of demoAccounts)
     console.log(`  ${role.padEnd(8)} ${email.padEnd(26)} ${password}`);
+  console.log(`Fiscal module: curl -X PUT http://localhost:${DEV_SERVER_PORT}/dev/fiscal/down (or slow, or up)`);
   return server;
 }

@@ -3,6 +3,7 @@ export type RuleErrorCode =
   | 'alreadyCorrected'
   | 'alreadyReversed'
   | 'festivalClosed'
+  | 'fiscalNotReady'
   | 'forbidden'
   | 'insecureAddress'
   | 'insufficientCash'

@@ -9,6 +9,13 @@ import {
 import { declarationSchema } from '../allergens/declaration';
 import { expenseSchema } from '../expenses/expense';
 import { festivalSchema } from '../festivals/festival';
+import { datevSettingsSchema } from '../fiscal/datevSettings';
+import {
+  fiscalConnectionSchema,
+  fiscalModuleSchema,
+  fiscalOutageSchema,
+  outageCauseSchema,
+} from '../fiscal/fiscalSettings';
 import { articleSchema, categorySchema, clusterSchema, menuOrderSchema, soldOutFlagSchema } from '../menu/menuSettings';
 import { nodePairingSchema } from '../nodes/pairing';
 import { servingFilterSchema } from '../serving/servingFilter';
@@ -36,6 +43,11 @@ export const settingSchema = z.discriminatedUnion('type', [
   recipeSchema,
   declarationSchema,
   expenseSchema,
+  fiscalConnectionSchema,
+  fiscalModuleSchema,
+  fiscalOutageSchema,
+  outageCauseSchema,
+  datevSettingsSchema,
   nodePairingSchema,
 ]);
 

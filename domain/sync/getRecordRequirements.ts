@@ -58,6 +58,8 @@ export function getRecordRequirements(
       return { permission: 'administer', modules: ['stock'] };
     case 'receipt':
       return getReceiptRequirements(record, authorId);
+    case 'fiscalSignature':
+      return { permission: null, modules: [] };
     case 'shiftOpening':
       return { permission: 'takeCash', modules: [] };
     case 'shiftClosing':

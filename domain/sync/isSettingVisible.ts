@@ -27,6 +27,11 @@ const AUDIENCE_BY_TYPE: Record<SettingType, Permission | 'owner' | 'none'> = {
   recipe: 'viewFestival',
   declaration: 'viewFestival',
   expense: 'administer',
+  fiscalConnection: 'administer',
+  fiscalModule: 'none',
+  fiscalOutage: 'none',
+  outageCause: 'none',
+  datevSettings: 'administer',
   nodePairing: 'none',
 };
 

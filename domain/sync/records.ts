@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { compareStrings } from '../common/compareStrings';
+import { fiscalSignatureSchema } from '../fiscal/fiscalSignature';
 import {
   cancellationSchema,
   deliverySchema,
@@ -27,6 +28,7 @@ export const recordSchema = z.discriminatedUnion('type', [
   cashBookEntrySchema,
   reviewSchema,
   stockMovementSchema,
+  fiscalSignatureSchema,
 ]);
 
 export type ImmutableRecord = z.infer<typeof recordSchema>;

@@ -1,6 +1,7 @@
 import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useClub, useFestival, useMenu } from '@/hooks/festival/useFestivalView';
+import { useFiscalStep } from '@/hooks/fiscal/useFiscalStep';
 import { useHasHelpers } from '@/hooks/team/useTeamQueries';
 import type { ReadinessStep } from '@/types/readinessStep';
 
@@ -36,7 +37,13 @@ function useClubStep(): ReadinessStep {
 function useTeamStep(): ReadinessStep {
   const { t } = useTranslation();
   const isDone = useHasHelpers() ?? false;
-  return { title: t('admin.steps.team'), hint: t('admin.steps.teamHint'), icon: 'qr-code', href: '/admin/team/invite', isDone };
+  return {
+    title: t('admin.steps.team'),
+    hint: t('admin.steps.teamHint'),
+    icon: 'qr-code',
+    href: '/admin/team/invite',
+    isDone,
+  };
 }
 
 function useActivationStep(): ReadinessStep {
@@ -53,5 +60,12 @@ function useActivationStep(): ReadinessStep {
 
 /** Returns the steps of the checklist in order. The hook of a step that does not apply returns `null`. */
 export function useReadinessSteps(): ReadinessStep[] {
-  return compact([useFestivalStep(), useMenuStep(), useTeamStep(), useClubStep(), useActivationStep()]);
+  return compact([
+    useFestivalStep(),
+    useMenuStep(),
+    useTeamStep(),
+    useClubStep(),
+    useFiscalStep(),
+    useActivationStep(),
+  ]);
 }

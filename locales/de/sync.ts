@@ -39,6 +39,7 @@ export const sync: typeof en.sync = {
     tableMove: 'Tischwechsel',
     stockMovement: 'Lagerbuchung',
     receipt: 'Beleg',
+    fiscalSignature: 'Signatur',
     shiftOpening: 'Schicht begonnen',
     shiftClosing: 'Schicht beendet',
     cashBookEntry: 'Kassenbuch',

@@ -1,15 +1,19 @@
 import type * as en from '../en';
 
 export const validation: typeof en.validation = {
+  accountLength: 'Muss wie das erste Konto {{length}} Ziffern haben',
   ambiguousAmount: 'Das können Tausender oder Cent sein. Schreib es wie 1234 oder 1,23.',
   ambiguousQuantity: 'Das können Tausender oder Nachkommastellen sein. Schreib es wie 1250 oder 1,25.',
   choose: 'Bitte auswählen',
   emptyDeclaration: 'Wähle aus, was enthalten ist, oder wähle „Nichts anzugeben“',
   endBeforeStart: 'Der letzte Tag kann nicht vor dem ersten liegen',
+  insecureModuleAddress: 'Außerhalb des Fest-WLANs muss die Adresse mit https:// beginnen',
   invalid: 'Bitte prüfe diese Eingabe',
+  invalidAccount: 'Gib eine Kontonummer mit 4 bis 8 Ziffern ein',
   invalidAmount: 'Gib einen Betrag wie 3,50 ein',
   invalidCount: 'Gib eine ganze Zahl wie 12 ein',
   invalidEmail: 'Das ist keine E-Mail-Adresse',
+  invalidModuleAddress: 'Gib eine Adresse wie localhost:1500 ein',
   invalidTimeZone: 'Gib eine Zeitzone wie Europe/Berlin ein',
   lettersAndDigits: 'Nur Buchstaben und Ziffern',
   invalidInteger: 'Gib eine ganze Zahl wie 3 ein',

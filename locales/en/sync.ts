@@ -37,6 +37,7 @@ export const sync = {
     tableMove: 'Table move',
     stockMovement: 'Stock entry',
     receipt: 'Receipt',
+    fiscalSignature: 'Signature',
     shiftOpening: 'Shift opened',
     shiftClosing: 'Shift closed',
     cashBookEntry: 'Cash book entry',

@@ -1,6 +1,7 @@
 import type { Kysely } from 'kysely';
 import type { AccountTables } from '../accounts/tables';
 import type { ChangeTables } from '../changes/tables';
+import type { FiscalTables } from '../fiscal/tables';
 import type { HistoryTables } from '../history/tables';
 import type { NodeTables } from '../nodes/tables';
 import type { OrderTables } from '../orders/tables';
@@ -14,6 +15,7 @@ import type { VoucherTables } from '../vouchers/tables';
 
 export type Tables = AccountTables &
   ChangeTables &
+  FiscalTables &
   HistoryTables &
   NodeTables &
   OrderTables &

@@ -49,7 +49,7 @@ const COPY_RULES: CopyRule[] = [
 ];
 
 /** Listed one by one, because a festival's status or purchase must never pass to its copy. */
-const COPIED_FESTIVAL_FIELDS = ['venueAddress', 'businessDayCutoffHour', 'modules'] as const;
+const COPIED_FESTIVAL_FIELDS = ['venueAddress', 'businessDayCutoffHour', 'modules', 'isFiscalMandatory'] as const;
 
 /** Copies the unarchived menu and settings of another festival of the club, and returns what it stored. */
 export async function copyFestival(write: FestivalWrite, sourceFestivalId: string): Promise<Setting[]> {

@@ -20,6 +20,11 @@ export const TABLE_BY_SETTING_TYPE = {
   recipe: 'recipes',
   declaration: 'declarations',
   expense: 'expenses',
+  fiscalConnection: 'fiscalConnections',
+  fiscalModule: 'fiscalModules',
+  fiscalOutage: 'fiscalOutages',
+  outageCause: 'outageCauses',
+  datevSettings: 'datevSettings',
   nodePairing: 'nodePairings',
 } as const satisfies Record<SettingType, string>;
 

@@ -1,4 +1,5 @@
 import { activateFestival } from '../festivals/activateFestival';
+import { projectSignatures } from '../fiscal/projectSignatures';
 import { projectHistory } from '../history/projectHistory';
 import { projectOrders } from '../orders/projectOrders';
 import { projectReceipts } from '../receipts/projectReceipts';
@@ -13,6 +14,7 @@ export const PROJECTIONS: ((booking: Booking) => Promise<void>)[] = [
   projectOrders,
   projectReceipts,
   projectShifts,
+  projectSignatures,
   projectVoucherUses,
   projectHistory,
   projectReview,

@@ -6,6 +6,7 @@ import { connectSocket } from '@/services/sync/connectSocket';
 import type { Adapters } from '@/types/adapters';
 import { shareFile, sharePdf } from './documentSharing';
 import { keepScreenAwake, playHaptic, playNewOrderSound } from './feedback';
+import { fetchStream } from './fetchStream';
 import { NativeDatePicker } from './NativeDatePicker';
 import { NativeQrCamera } from './NativeQrCamera';
 import { registerBackgroundTask } from './registerBackgroundTask';
@@ -23,6 +24,7 @@ export function createNativeAdapters(serverUrl: string): Adapters {
     DatePicker: NativeDatePicker,
     QrCamera: NativeQrCamera,
     openSystemSettings: () => void openSettings(),
+    fetchStream,
     sharePdf,
     shareFile,
     shareText: (message) => Share.share({ message }),

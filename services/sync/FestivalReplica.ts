@@ -1,4 +1,5 @@
 import { toTimestamp, type Clock } from '@wimpel/domain/common/time';
+import { assertOrderCanStartFestival } from '@wimpel/domain/fiscal/fiscalMode';
 import type { Setting } from '@wimpel/domain/settings/setting';
 import { stampRecords } from '@wimpel/domain/sync/operation';
 import { groupIntoBundles, type StampedRecord } from '@wimpel/domain/sync/records';
@@ -6,7 +7,7 @@ import { Mutex } from 'async-mutex';
 import { ChangeNotifier } from '@/services/ChangeNotifier';
 import type { CoreAdapters } from '@/types/adapters';
 import type { BuildRecords, ConnectionStatus, FestivalView } from '@/types/festivalView';
-import { getFestival } from '@/utils/settingSelectors';
+import { getClub, getFestival } from '@/utils/settingSelectors';
 import { buildFestivalView, listOwnGrants, type MemberIdentity } from './buildFestivalView';
 import { createOperation } from './createOperation';
 import { FestivalCache } from './FestivalCache';
@@ -50,6 +51,7 @@ export class FestivalReplica extends ChangeNotifier {
 
       const records = buildRecords({ ...view, createId, createdAt });
       if (records.length === 0) return [];
+      assertOrderCanStartFestival(records, festival, getClub(view.settings));
       const operation = createOperation(
         {
           id: createId(),

@@ -4,6 +4,7 @@ import { isOrderComplete, isOrderExpired } from '@wimpel/domain/orders/orderStat
 import { filterRecords, groupIntoBundles } from '@wimpel/domain/sync/records';
 import { groupBy, pick, range, sortBy, sumBy } from 'es-toolkit';
 import { getReplicatedData } from '../support/replicatedData';
+import { SIGNING_INVARIANTS } from './signing';
 
 function listIds(items) {
   return items.map(({ id }) => id).sort();
@@ -27,6 +28,7 @@ function summarizeOpenOrders(orders, nowMs) {
  * their device erased and were on no node when the faults ended; all others are `survivingOperations`.
  */
 export const INVARIANTS = {
+  ...SIGNING_INVARIANTS,
   'no request failed on a server': ({ serverErrors }) => assert.deepEqual(serverErrors, []),
 
   'every surviving operation exists once': ({ tables, survivingOperations }) => {

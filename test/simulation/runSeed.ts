@@ -5,6 +5,7 @@ import { backUpDatabase, restoreDatabase } from '../support/databaseBackup';
 import { replicateAll } from '../support/pairedNodes';
 import { INVARIANTS } from './invariants';
 import { Random } from './Random';
+import { recoverSigning } from './signing';
 import { SimulatedDevice } from './SimulatedDevice';
 import { ignoreFault } from './SimulatedFault';
 import { SimulatedNetwork } from './SimulatedNetwork';
@@ -54,7 +55,7 @@ async function runStep(world) {
 }
 
 /** Ends all faults, lets everything synchronize, and returns what the invariants examine. */
-async function recover({ cloud, onSite, devices, disks, network, replicationContext, clock }) {
+async function recover({ cloud, onSite, devices, disks, network, replicationContext, clock, festival }) {
   await network.removeFaults();
   for (const { disk } of devices) disk.clearCrash();
 
@@ -71,6 +72,7 @@ async function recover({ cloud, onSite, devices, disks, network, replicationCont
     if (device.view.queue.length > 0) await device.sync();
   }
   await replicateAll(replicationContext);
+  await recoverSigning(replicationContext, festival);
   for (const device of devices) await device.sync();
 
   const [tables, onSiteTables] = await Promise.all([backUpDatabase(cloud), backUpDatabase(onSite)]);

@@ -3,6 +3,7 @@ import { noop, range } from 'es-toolkit';
 import { createDevDependencies } from '@/dev/server/createDevDependencies';
 import { dropDatabase } from '@/dev/server/databases';
 import { backUpDatabase } from '../support/databaseBackup';
+import { FISCAL_OPTIONS } from '../support/fiscalActions';
 import { ON_SITE_OPTIONS, pairNodes, replicateAll } from '../support/pairedNodes';
 import { createTestFestival } from '../support/testFestival';
 import { createTestDatabase } from '../support/testServer';
@@ -12,7 +13,7 @@ import { SimulatedNetwork } from './SimulatedNetwork';
 const START_MS = Date.parse('2027-07-10T18:00:00.000Z');
 
 /** Options of `createTestFestival`. A record type that needs a module enables it here. */
-const FESTIVAL_OPTIONS = { mode: 'hybrid' };
+const FESTIVAL_OPTIONS = { ...FISCAL_OPTIONS, mode: 'hybrid' };
 
 /** PostgreSQL itself never crashes here, so these sessions need not wait for the disk. */
 function disableSynchronousCommit(databaseUrl) {

@@ -4,9 +4,11 @@ import { exchangeChanges } from '@wimpel/server/nodes/replication/exchangeChange
 import { listFestivalSettings } from '@wimpel/server/settings/settingQueries';
 import { saveSetting } from '@wimpel/server/settings/writeSettings';
 import { backUpDatabase, restoreDatabase } from '../support/databaseBackup';
+import { SIGNING_ACTIONS } from './signing';
 
 /** Synchronization, edits on a node, and faults. `run` gets the world, a random device and a random node. */
 export const SYSTEM_ACTIONS = {
+  ...SIGNING_ACTIONS,
   syncDevice: { weight: 40, run: (_world, device) => device.sync() },
   replicate: { weight: 8, run: (world) => exchangeChanges(world.replicationContext) },
   monitorOnSiteNode: {

@@ -11,6 +11,8 @@ const NODE_LOCAL_TABLES = [
   'pairing_codes',
   'peer_states',
   'reset_codes',
+  'signing_queue',
+  'signing_states',
 ];
 
 /** An operation that reached both nodes directly has an arrival time on each. */
