@@ -1,5 +1,6 @@
 import { storeNameSchema } from '@wimpel/domain/plans/entitlement';
 import { createServer } from './createServer';
+import { ScuSigner } from './fiscal/scu/ScuSigner';
 import { createSmtpMailer } from './mail/createSmtpMailer';
 import { ALLOWED_RANGES, createAddressPolicy } from './nodes/addressPolicy';
 import { loadEnvironment } from './process/loadEnvironment';
@@ -21,6 +22,7 @@ runProgram(async () => {
     clock: Date,
     mailer: SMTP_URL && MAIL_FROM ? createSmtpMailer(SMTP_URL, MAIL_FROM) : null,
     purchaseVerifiers: loadPurchaseVerifiers(environment),
+    createFiscalSigner: (url) => new ScuSigner(url, createAddressPolicy(ALLOWED_RANGES[nodeKind])),
     legalLinks: { privacyPolicyUrl: environment.PRIVACY_POLICY_URL, imprintUrl: environment.IMPRINT_URL },
     fetchCloud: fetch,
     resolveAllowedAddress: createAddressPolicy(ALLOWED_RANGES[nodeKind]),

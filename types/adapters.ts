@@ -80,6 +80,8 @@ export interface Adapters extends CoreAdapters {
   QrCamera: ComponentType<QrCameraProps>;
   entitlements: Entitlements;
   openSystemSettings: () => void;
+  /** Like `fetch`, with a body that can be read while it arrives. */
+  fetchStream: CoreAdapters['fetch'];
   sharePdf: (document: PdfDocument) => Promise<void>;
   shareFile: (file: SharedFile) => Promise<void>;
   shareText: (text: string) => Promise<unknown>;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AllergensAdminRow } from '@/components/allergens/AllergensAdminRow';
 import { ExpensesAdminRow } from '@/components/expenses/ExpensesAdminRow';
 import { DetailsAdminRow, ModulesAdminRow, StatusAdminRow } from '@/components/festivals/FestivalAdminRows';
+import { FiscalAdminRow } from '@/components/fiscal/FiscalAdminRow';
 import { ArchiveAdminRow, ArticlesAdminRow, CategoriesAdminRow } from '@/components/menu/MenuAdminRows';
 import { ConnectionAdminRow } from '@/components/nodes/ConnectionAdminRow';
 import { PlanAdminRow } from '@/components/plans/PlanAdminRow';
@@ -38,7 +39,11 @@ export function AdminSections(): ReactElement {
       />
       <AdminSection
         title={t('nodes.equipment')}
-        rows={[{ component: PrintersAdminRow, module: 'printing' }, { component: ConnectionAdminRow }]}
+        rows={[
+          { component: PrintersAdminRow, module: 'printing' },
+          { component: ConnectionAdminRow },
+          { component: FiscalAdminRow },
+        ]}
       />
       <AdminSection
         title={t('stock.adminSection')}

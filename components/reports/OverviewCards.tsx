@@ -2,6 +2,7 @@ import { listPaymentTypes } from '@wimpel/domain/reports/figures';
 import type { Report } from '@wimpel/domain/reports/report';
 import { formatCell, toDurationCell, toMoneyCell } from '@wimpel/domain/reports/reportTable';
 import type { ReactElement } from 'react';
+import { SignatureReportCard } from '@/components/fiscal/SignatureReportCard';
 import { LeaderRow } from '@/components/ui/LeaderRow';
 import { Text } from '@/components/ui/Text';
 import type { Reports } from '@/hooks/reports/useReports';
@@ -52,6 +53,7 @@ export function OverviewCards({
       <ReportCard title={t('reports.tables.paymentTypes')} note={t('reports.notes.paymentTypes')}>
         <BarList items={paymentBars} />
       </ReportCard>
+      <SignatureReportCard />
       <ChartCard title={t('reports.tables.days')} charts={buildDayCharts(report, wording)} />
       {figureTables
         .filter(({ rows }) => rows.length > 0)

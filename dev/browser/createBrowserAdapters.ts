@@ -26,6 +26,7 @@ export function createBrowserAdapters(serverUrl: string): Omit<Adapters, 'entitl
     DatePicker: BrowserDatePicker,
     QrCamera: BrowserQrCamera,
     openSystemSettings: noop,
+    fetchStream: (url, init) => fetch(url, init),
     sharePdf,
     shareFile,
     shareText: (text) => navigator.clipboard.writeText(text),

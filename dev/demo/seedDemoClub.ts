@@ -14,13 +14,10 @@ import { seedClub, seedFestival, type AccountSeed, type FestivalSeed, type Seede
 import { seedOpenTables } from './seedOpenTables';
 import { seedSales } from './seedSales';
 import { seedStock, seedStockCount } from './seedStock';
+import { seedTaxSettings } from './seedTaxSettings';
 
 const DISPLAY_NAMES: Record<Role, string> = { admin: 'Martina', waiter: 'Lena', counter: 'Jonas', cashier: 'Herbert' };
 
-const CLUB_DETAILS = {
-  address: { street: 'Am Festplatz 1', postalCode: '73527', city: 'Lindach' },
-  taxNumber: '83085/12345',
-};
 const DAILY_ORDER_COUNT = 140;
 
 function getAccountSeed(displayName: string, role: Role): AccountSeed {
@@ -78,7 +75,7 @@ export async function seedDemoClub(context: ServerContext): Promise<void> {
     email: `${randomUUID()}@lindach.example`,
   }));
   const seeded = await seedClub(context, 'Musikverein Lindach', temporaryAccounts);
-  const club = await runClubWrite(context, seeded, (write) => saveSetting(write, { ...seeded.club, ...CLUB_DETAILS }));
+  const club = await seedTaxSettings(context, seeded.clubId);
   await seedCurrentFestivals(context, { ...seeded, club });
 
   await runClubWrite(context, seeded, async (write) => {

@@ -8,6 +8,7 @@ import { DEMO_MENU } from './demoMenu';
 import { seedFestival, type FestivalSeed, type SeededClub, type SeededFestival } from './seedClub';
 import type { CategorySeed } from './seedMenu';
 import { seedSales } from './seedSales';
+import { seedSignatures } from './seedSignatures';
 import { seedStock } from './seedStock';
 
 const YEARS_AGO = [1, 2, 3];
@@ -59,12 +60,9 @@ export async function seedPastFestivals(context: ServerContext, club: SeededClub
       const name = `${seriesName} ${year}`;
       const startDate = format(nextFriday(new Date(year, monthIndex, 7)), 'yyyy-MM-dd');
       if (festivals.some((festival) => festival.name === name || festival.startDate === startDate)) continue;
-      await seedClosedFestival(
-        context,
-        club,
-        { name, startDate, endDate: shiftDay(startDate, 2) },
-        { yearsAgo, dailyOrderCount },
-      );
+      const seed = { name, startDate, endDate: shiftDay(startDate, 2) };
+      const closed = await seedClosedFestival(context, club, seed, { yearsAgo, dailyOrderCount });
+      if (yearsAgo === 1) await seedSignatures(context, closed);
     }
   }
 }

@@ -1,13 +1,16 @@
 import type { ServerDependencies } from '@wimpel/server/context';
 import { createAddressPolicy } from '@wimpel/server/nodes/addressPolicy';
+import { FakeFiscalSigner } from '../fakes/FakeFiscalSigner';
 import { FakeMailer } from '../fakes/FakeMailer';
 import { fakePurchaseVerifier } from '../fakes/fakePurchases';
 
 export interface DevDependencies extends ServerDependencies {
   mailer: FakeMailer;
+  fiscalSigner: FakeFiscalSigner;
 }
 
 export function createDevDependencies(databaseUrl: string): DevDependencies {
+  const fiscalSigner = new FakeFiscalSigner();
   return {
     nodeKind: 'cloud',
     configuredUrl: null,
@@ -18,6 +21,8 @@ export function createDevDependencies(databaseUrl: string): DevDependencies {
     clock: Date,
     mailer: new FakeMailer(),
     purchaseVerifiers: { apple: fakePurchaseVerifier },
+    fiscalSigner,
+    createFiscalSigner: () => fiscalSigner,
     legalLinks: { privacyPolicyUrl: 'http://localhost/privacy', imprintUrl: 'http://localhost/imprint' },
     fetchCloud: fetch,
     resolveAllowedAddress: createAddressPolicy(['loopback'], async (name) =>

@@ -2,11 +2,6 @@ import type { ReceiptLayout, ReceiptRow } from '../receipts/buildReceiptLayout';
 import type { ShiftReportLayout } from '../shifts/buildShiftReportLayout';
 import { RULE, type PrintBlock } from './PrintBlock';
 
-interface FiscalParts {
-  fiscalRows: ReceiptRow[];
-  qrCode: string | null;
-}
-
 function buildRows(rows: ReceiptRow[], isBold = false): PrintBlock[] {
   return rows.map(({ label, amount }) => ({ type: 'row', label, amount, isBold }));
 }
@@ -25,14 +20,14 @@ function joinSections(sections: PrintBlock[][]): PrintBlock[] {
     .flatMap((blocks, index) => (index > 0 ? [RULE, ...blocks] : blocks));
 }
 
-export function buildReceiptBlocks(layout: ReceiptLayout & Partial<FiscalParts>): PrintBlock[] {
+export function buildReceiptBlocks(layout: ReceiptLayout): PrintBlock[] {
   return joinSections([
     [buildTitle(layout.sellerName), ...buildCaptions(layout.sellerDetails)],
     buildCaptions([layout.title, layout.subtitle, layout.issuedAt]),
     buildRows(layout.itemRows),
     [...buildRows([layout.totalRow], true), ...buildRows(layout.paymentRows)],
     buildRows(layout.vatRows),
-    buildRows(layout.fiscalRows ?? []),
+    buildRows(layout.fiscalRows),
     layout.qrCode ? [{ type: 'qrCode', data: layout.qrCode }] : [],
     buildCaptions(layout.notes),
   ]);

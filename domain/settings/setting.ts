@@ -9,6 +9,13 @@ import {
 import { declarationSchema } from '../allergens/declaration';
 import { expenseSchema } from '../expenses/expense';
 import { festivalSchema } from '../festivals/festival';
+import { datevSettingsSchema } from '../fiscal/datevSettings';
+import {
+  fiscalConnectionSchema,
+  fiscalModuleSchema,
+  fiscalOutageSchema,
+  outageCauseSchema,
+} from '../fiscal/fiscalSettings';
 import { articleSchema, categorySchema, clusterSchema, menuOrderSchema, soldOutFlagSchema } from '../menu/menuSettings';
 import { nodePairingSchema } from '../nodes/pairing';
 import { entitlementSchema } from '../plans/entitlement';
@@ -40,6 +47,11 @@ export const settingSchema = z.discriminatedUnion('type', [
   declarationSchema,
   printerSchema,
   expenseSchema,
+  fiscalConnectionSchema,
+  fiscalModuleSchema,
+  fiscalOutageSchema,
+  outageCauseSchema,
+  datevSettingsSchema,
   nodePairingSchema,
 ]);
 

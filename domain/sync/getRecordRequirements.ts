@@ -64,6 +64,8 @@ export function getRecordRequirements(
       return { permission: null, modules: ['printing'] };
     case 'receipt':
       return getReceiptRequirements(record, authorId);
+    case 'fiscalSignature':
+      return { permission: null, modules: [] };
     case 'shiftOpening':
       return { permission: 'takeCash', modules: [] };
     case 'shiftClosing':

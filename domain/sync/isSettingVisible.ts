@@ -29,6 +29,11 @@ const AUDIENCE_BY_TYPE: Record<SettingType, Permission | 'owner' | 'none'> = {
   declaration: 'viewFestival',
   printer: 'viewFestival',
   expense: 'administer',
+  fiscalConnection: 'administer',
+  fiscalModule: 'none',
+  fiscalOutage: 'none',
+  outageCause: 'none',
+  datevSettings: 'administer',
   nodePairing: 'none',
 };
 

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { compareStrings } from '../common/compareStrings';
+import { fiscalSignatureSchema } from '../fiscal/fiscalSignature';
 import {
   cancellationSchema,
   deliverySchema,
@@ -33,6 +34,7 @@ export const recordSchema = z.discriminatedUnion('type', [
   stockMovementSchema,
   slipRecordSchema,
   slipResultSchema,
+  fiscalSignatureSchema,
 ]);
 
 export type ImmutableRecord = z.infer<typeof recordSchema>;

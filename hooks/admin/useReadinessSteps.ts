@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit';
 import { useTranslation } from 'react-i18next';
 import { useClub, useFestival, useMenu } from '@/hooks/festival/useFestivalView';
 import { usePlanStep } from '@/hooks/plans/usePlanStep';
+import { useFiscalStep } from '@/hooks/fiscal/useFiscalStep';
 import { useHasHelpers } from '@/hooks/team/useTeamQueries';
 import type { ReadinessStep } from '@/types/readinessStep';
 
@@ -60,5 +61,13 @@ function useActivationStep(): ReadinessStep {
 
 /** Returns the steps of the checklist in order. The hook of a step that does not apply returns `null`. */
 export function useReadinessSteps(): ReadinessStep[] {
-  return compact([useFestivalStep(), useMenuStep(), useTeamStep(), useClubStep(), usePlanStep(), useActivationStep()]);
+  return compact([
+    useFestivalStep(),
+    useMenuStep(),
+    useTeamStep(),
+    useClubStep(),
+    useFiscalStep(),
+    usePlanStep(),
+    useActivationStep(),
+  ]);
 }

@@ -43,6 +43,7 @@ export const sync: typeof en.sync = {
     slipResult: 'Druckergebnis',
     stockMovement: 'Lagerbuchung',
     receipt: 'Beleg',
+    fiscalSignature: 'Signatur',
     shiftOpening: 'Schicht begonnen',
     shiftClosing: 'Schicht beendet',
     cashBookEntry: 'Kassenbuch',

@@ -41,6 +41,7 @@ export const sync = {
     slipResult: 'Print result',
     stockMovement: 'Stock entry',
     receipt: 'Receipt',
+    fiscalSignature: 'Signature',
     shiftOpening: 'Shift opened',
     shiftClosing: 'Shift closed',
     cashBookEntry: 'Cash book entry',

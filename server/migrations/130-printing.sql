@@ -37,7 +37,6 @@ create index on slips (festival_id, requested_at);
 create index on slips (printer_id, requested_at);
 create index on slips (festival_id, user_id) where state = 'failed' and not is_resolved;
 
-create index on orders (festival_id, created_at);
 create index on records ((body ->> 'slipId')) where body ->> 'slipId' is not null;
 
 -- Local to the node: one row per pending slip.

@@ -39,12 +39,16 @@ async function loadJobContent(
   slip: Slip,
   printer: Printer,
   isCopy: boolean,
+  nowMs: number,
 ): Promise<Omit<PrintJob, 'leaseId'>> {
   return {
     ...pick(printer, ['host', 'port', 'columnCount', 'codePage']),
     slipId: slip.id,
     statusCheck: getStatusCheck(slip, printer),
-    blocks: [...(isCopy ? buildCopyBlocks(printer.language) : []), ...(await loadSlipBlocks(scope, slip, printer))],
+    blocks: [
+      ...(isCopy ? buildCopyBlocks(printer.language) : []),
+      ...(await loadSlipBlocks(scope, slip, printer, nowMs)),
+    ],
   };
 }
 
@@ -72,7 +76,8 @@ export async function claimJob(context: ServerContext, job: QueuedJob, leaseId: 
     await abortJob(context, job, 'expired');
   } else if (await acquireLease(context, job, leaseId)) {
     try {
-      return { ...(await loadJobContent(scope, slip, printer, slip.isCopy || mayHavePrinted(job))), leaseId };
+      const isCopy = slip.isCopy || mayHavePrinted(job);
+      return { ...(await loadJobContent(scope, slip, printer, isCopy, context.clock.now())), leaseId };
     } catch (error) {
       // Otherwise the slip would block its queue, unnoticed, until it expires.
       context.log.warn({ reason: String(error), slipId: slip.id }, 'slip layout failed');

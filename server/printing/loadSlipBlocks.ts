@@ -4,10 +4,9 @@ import type { PrintBlock } from '@wimpel/domain/printing/PrintBlock';
 import type { Printer } from '@wimpel/domain/printing/printer';
 import { buildKitchenBlocks, buildTestBlocks } from '@wimpel/domain/printing/slipBlocks';
 import { SLIP_LABELS } from '@wimpel/domain/printing/slipLabels';
-import { buildReceiptLayout } from '@wimpel/domain/receipts/buildReceiptLayout';
 import { buildShiftReportLayout } from '@wimpel/domain/shifts/buildShiftReportLayout';
 import type { FestivalScope } from '../database/tables';
-import { loadReceiptsWithReversals } from '../receipts/receiptQueries';
+import { getReceiptLayout } from '../receipts/getReceiptLayout';
 import { findSetting, getSetting, listClubSettings } from '../settings/settingQueries';
 import { getShiftSummary } from '../shifts/shiftQueries';
 
@@ -26,7 +25,12 @@ async function loadShiftReportBlocks(
   return buildShiftReportBlocks(layout);
 }
 
-export async function loadSlipBlocks(scope: FestivalScope, slip: Slip, printer: Printer): Promise<PrintBlock[]> {
+export async function loadSlipBlocks(
+  scope: FestivalScope,
+  slip: Slip,
+  printer: Printer,
+  nowMs: number,
+): Promise<PrintBlock[]> {
   const { content, userId, issuedAt } = slip;
   const { language } = printer;
   switch (content.kind) {
@@ -34,12 +38,8 @@ export async function loadSlipBlocks(scope: FestivalScope, slip: Slip, printer: 
       return buildTestBlocks(printer);
     case 'shiftReport':
       return loadShiftReportBlocks(scope, content.shiftId, printer);
-    case 'receipt': {
-      const receipts = await loadReceiptsWithReversals(scope, [content.receiptId]);
-      const receipt = receipts.find(({ id }) => id === content.receiptId);
-      if (!receipt) throw new Error(`receipt ${content.receiptId} does not exist`);
-      return buildReceiptBlocks(buildReceiptLayout(receipt, language));
-    }
+    case 'receipt':
+      return buildReceiptBlocks((await getReceiptLayout(scope, content.receiptId, language, nowMs)).layout);
     default: {
       const { timeZone } = await getSetting(scope, 'club', scope.clubId);
       const user = userId === null ? undefined : await findSetting(scope, 'user', userId);

@@ -22,6 +22,11 @@ export const TABLE_BY_SETTING_TYPE = {
   declaration: 'declarations',
   printer: 'printers',
   expense: 'expenses',
+  fiscalConnection: 'fiscalConnections',
+  fiscalModule: 'fiscalModules',
+  fiscalOutage: 'fiscalOutages',
+  outageCause: 'outageCauses',
+  datevSettings: 'datevSettings',
   nodePairing: 'nodePairings',
 } as const satisfies Record<SettingType, string>;
 

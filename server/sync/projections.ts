@@ -1,4 +1,5 @@
 import { activateFestival } from '../festivals/activateFestival';
+import { projectSignatures } from '../fiscal/projectSignatures';
 import { projectHistory } from '../history/projectHistory';
 import { projectOrders } from '../orders/projectOrders';
 import { projectSlips } from '../printing/projectSlips';
@@ -16,6 +17,7 @@ export const PROJECTIONS: ((booking: Booking) => Promise<void>)[] = [
   projectOrders,
   projectReceipts,
   projectShifts,
+  projectSignatures,
   projectVoucherUses,
   projectHistory,
   projectReview,

@@ -7,6 +7,7 @@ import type { Adapters } from '@/types/adapters';
 import { createStoreEntitlements } from './createStoreEntitlements';
 import { shareFile, sharePdf } from './documentSharing';
 import { keepScreenAwake, playHaptic, playNewOrderSound } from './feedback';
+import { fetchStream } from './fetchStream';
 import { NativeDatePicker } from './NativeDatePicker';
 import { NativeQrCamera } from './NativeQrCamera';
 import { notifications } from './notifications';
@@ -27,6 +28,7 @@ export function createNativeAdapters(serverUrl: string): Adapters {
     QrCamera: NativeQrCamera,
     entitlements: createStoreEntitlements(),
     openSystemSettings: () => void openSettings(),
+    fetchStream,
     sharePdf,
     shareFile,
     shareText: (message) => Share.share({ message }),

@@ -1,5 +1,6 @@
 import { RuleError } from '@wimpel/domain/common/RuleError';
 import { toTimestamp, type Clock } from '@wimpel/domain/common/time';
+import { assertOrderCanStartFestival } from '@wimpel/domain/fiscal/fiscalMode';
 import type { Setting } from '@wimpel/domain/settings/setting';
 import { stampRecords } from '@wimpel/domain/sync/operation';
 import { groupIntoBundles, type StampedRecord } from '@wimpel/domain/sync/records';
@@ -8,7 +9,7 @@ import { ChangeNotifier } from '@/services/ChangeNotifier';
 import type { CoreAdapters } from '@/types/adapters';
 import type { BuildRecords, ConnectionStatus, FestivalView } from '@/types/festivalView';
 import { getRemainingOrderCount } from '@/utils/planSelectors';
-import { getFestival } from '@/utils/settingSelectors';
+import { getClub, getFestival } from '@/utils/settingSelectors';
 import { buildFestivalView, listOwnGrants, type MemberIdentity } from './buildFestivalView';
 import { createOperation } from './createOperation';
 import { FestivalCache } from './FestivalCache';
@@ -56,6 +57,7 @@ export class FestivalReplica extends ChangeNotifier {
       if (hasOrder && getRemainingOrderCount(view, Date.parse(createdAt)) === 0) {
         throw new RuleError('freeLimitReached', `festival ${festival.id} has no free order left at ${createdAt}`);
       }
+      assertOrderCanStartFestival(records, festival, getClub(view.settings));
       const operation = createOperation(
         {
           id: createId(),

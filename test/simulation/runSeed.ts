@@ -7,6 +7,7 @@ import { CASH_ACTIONS, CASH_INVARIANTS } from './cashActions';
 import { INVARIANTS } from './invariants';
 import { PRINTING_ACTIONS, PRINTING_INVARIANTS } from './printing';
 import { Random } from './Random';
+import { recoverSigning } from './signing';
 import { SimulatedDevice } from './SimulatedDevice';
 import { ignoreFault } from './SimulatedFault';
 import { SimulatedNetwork } from './SimulatedNetwork';
@@ -57,7 +58,7 @@ async function runStep(world) {
 }
 
 /** Ends all faults, lets everything synchronize, and returns what the invariants examine. */
-async function recover({ cloud, onSite, devices, disks, network, replicationContext, clock }) {
+async function recover({ cloud, onSite, devices, disks, network, replicationContext, clock, festival }) {
   await network.removeFaults();
   for (const { disk } of devices) disk.clearCrash();
 
@@ -74,6 +75,7 @@ async function recover({ cloud, onSite, devices, disks, network, replicationCont
     if (device.view.queue.length > 0) await device.sync();
   }
   await replicateAll(replicationContext);
+  await recoverSigning(replicationContext, festival);
   for (const device of devices) await device.sync();
 
   const [tables, onSiteTables] = await Promise.all([backUpDatabase(cloud), backUpDatabase(onSite)]);

@@ -34,7 +34,9 @@ export function restoreDatabase({ databaseUrl }, backup) {
     deletions.push(`step_${index} as (delete from ${name})`);
     insertions.push(`step_${index} as (insert into ${name} select * from ${source})`);
   }
+  // The lock waits for the server's background writes, which would otherwise deadlock with the deletions.
   return withClient(databaseUrl, (client) =>
-    client.query(`with ${deletions.join(', ')} select; with ${insertions.join(', ')} select`),
+    client.query(`lock table club_versions in exclusive mode;
+      with ${deletions.join(', ')} select; with ${insertions.join(', ')} select`),
   );
 }

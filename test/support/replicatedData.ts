@@ -13,6 +13,8 @@ const NODE_LOCAL_TABLES = [
   'print_jobs',
   'reset_codes',
   'store_purchases',
+  'signing_queue',
+  'signing_states',
 ];
 
 /** An operation that reached both nodes directly has an arrival time on each. */
