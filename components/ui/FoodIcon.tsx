@@ -1,8 +1,8 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import type { ArticleIcon } from '@wimpel/domain/menu/menuSettings';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import type { Tone } from '@/constants/theme';
 import { useTheme } from '@/contexts/ThemeContext';
+import { IconSetContext } from './IconSetContext';
 import { TintedCircle } from './TintedCircle';
 
 interface FoodIconProps {
@@ -13,9 +13,10 @@ interface FoodIconProps {
 
 export function FoodIcon({ icon, tone, size = 40 }: FoodIconProps): ReactElement {
   const { colors } = useTheme();
+  const { FoodGlyph } = use(IconSetContext);
   return (
     <TintedCircle tone={tone} size={size}>
-      <MaterialCommunityIcons aria-hidden name={icon} color={colors.tones[tone].text} size={size * 0.56} />
+      <FoodGlyph name={icon} color={colors.tones[tone].text} size={size * 0.56} />
     </TintedCircle>
   );
 }

@@ -1,9 +1,9 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { useTheme } from '@/contexts/ThemeContext';
+import { IconSetContext, type IconName } from './IconSetContext';
 import { getForegroundColor, type ForegroundColor } from './Text';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
+export type { IconName };
 
 interface IconProps {
   name: IconName;
@@ -13,5 +13,6 @@ interface IconProps {
 
 export function Icon({ name, size = 22, color = 'text' }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <Ionicons aria-hidden name={name} size={size} color={getForegroundColor(colors, color)} />;
+  const { InterfaceGlyph } = use(IconSetContext);
+  return <InterfaceGlyph name={name} size={size} color={getForegroundColor(colors, color)} />;
 }
