@@ -1,10 +1,16 @@
-import { HOUR_MS, toTimestamp } from '../common/time';
+import { HOUR_MS, MINUTE_MS, toTimestamp } from '../common/time';
 import type { Receipt } from '../receipts/receipt';
 import type { Stamped } from '../sync/records';
 import type { Delivery, Order, OrderLine } from './orderRecords';
 
 /** How long an order with nothing due stays on devices and boards after its last record. */
 export const SETTLED_ORDER_RETENTION_MS = 2 * HOUR_MS;
+
+/** How long a guest has to pay their order. */
+export const GUEST_PAYMENT_TIMEOUT_MS = 30 * MINUTE_MS;
+
+/** How long an unpaid guest order stays on devices. It exceeds the timeout, so that a payment in progress succeeds. */
+export const UNPAID_GUEST_ORDER_RETENTION_MS = GUEST_PAYMENT_TIMEOUT_MS + 15 * MINUTE_MS;
 
 export interface LineState extends OrderLine {
   orderId: string;
@@ -53,8 +59,14 @@ export interface LineSelection {
   qty: number;
 }
 
+/** Until its first receipt, a guest's order is only a request: no table owes it and nobody prepares it. */
+export function isUnpaidGuestOrder({ order, receipts }: OrderState): boolean {
+  return order.source === 'qr' && receipts.length === 0;
+}
+
 /** Returns whether the order has left devices and boards. */
 export function isOrderExpired(order: OrderState, nowMs: number): boolean {
+  if (isUnpaidGuestOrder(order)) return order.lastRecordAt < toTimestamp(nowMs - UNPAID_GUEST_ORDER_RETENTION_MS);
   return order.dueCents === 0 && order.lastRecordAt < toTimestamp(nowMs - SETTLED_ORDER_RETENTION_MS);
 }
 

@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { compareStrings } from '../common/compareStrings';
 import { RuleError } from '../common/RuleError';
 import { calculateLineTotal } from './calculateLineTotal';
-import type { LineSelection, LineState, OrderState } from './orderState';
+import { isUnpaidGuestOrder, type LineSelection, type LineState, type OrderState } from './orderState';
 
 export interface OpenTable {
   tableNo: number;
@@ -24,9 +24,10 @@ export function calculateSelectionTotal(selections: LineSelection[]): number {
   return sumBy(selections, ({ line, qty }) => calculateLineTotal(line, qty));
 }
 
-/** Returns the lines of `orders` that match `predicate`, oldest first. */
+/** Returns the lines of `orders` that match `predicate`, oldest first. Unpaid guest orders are on no table. */
 export function selectLines(orders: OrderState[], predicate: (line: LineState) => boolean): LineState[] {
   return orders
+    .filter((order) => !isUnpaidGuestOrder(order))
     .flatMap((order) => order.lines.filter(predicate))
     .sort(
       (left, right) => compareStrings(left.orderedAt, right.orderedAt) || compareStrings(left.orderId, right.orderId),

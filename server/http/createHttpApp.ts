@@ -1,6 +1,8 @@
+import compress from '@fastify/compress';
 import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
+import fastifyStatic from '@fastify/static';
 import { LIMITS } from '@wimpel/domain/common/limits';
 import {
   fastify,
@@ -26,8 +28,8 @@ export type HttpApp = FastifyInstance<
   ZodTypeProvider
 >;
 
-/** Devices and nodes call these every few seconds. */
-const POLLED_ROUTES = ['/health', '/sync/pull', '/nodes/exchange'];
+/** Devices, nodes and guests call these every few seconds. */
+const POLLED_ROUTES = ['/health', '/sync/pull', '/nodes/exchange', '/guest/:clubId/:festivalId/orders/:token'];
 
 /** Logs the route's pattern and never the URL, headers or body, which can hold codes and tokens. */
 async function logResponse(request: FastifyRequest, { statusCode, elapsedTime }: FastifyReply): Promise<void> {
@@ -71,5 +73,8 @@ export async function createHttpApp({ logLevel, trustedProxies }: ServerDependen
   // Any origin is safe: requests carry bearer tokens and never cookies.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'DELETE'], maxAge: 3600 });
   await app.register(rateLimit, { global: false });
+  await app.register(compress, { global: false });
+  // Adds only `reply.sendFile`, because every route must declare its access.
+  await app.register(fastifyStatic, { serve: false, preCompressed: true });
   return app.withTypeProvider<ZodTypeProvider>();
 }

@@ -1,5 +1,5 @@
 import { toTimestamp } from '@wimpel/domain/common/time';
-import { SETTLED_ORDER_RETENTION_MS } from '@wimpel/domain/orders/orderState';
+import { SETTLED_ORDER_RETENTION_MS, UNPAID_GUEST_ORDER_RETENTION_MS } from '@wimpel/domain/orders/orderState';
 import type { OrderBundle } from '@wimpel/domain/sync/records';
 import { groupBy } from 'es-toolkit';
 import { isAnyOf } from '../database/isAnyOf';
@@ -53,6 +53,13 @@ export async function listOpenOrderIds(
         builder('dueCents', '>', 0),
         builder('isComplete', '=', false).and('lastRecordAt', '>=', toTimestamp(nowMs - SETTLED_ORDER_RETENTION_MS)),
       ]),
+    )
+    .where((builder) =>
+      builder('isUnpaidGuestOrder', '=', false).or(
+        'lastRecordAt',
+        '>=',
+        toTimestamp(nowMs - UNPAID_GUEST_ORDER_RETENTION_MS),
+      ),
     )
     .orderBy('id')
     .limit(limit)

@@ -1,4 +1,4 @@
-import { isOrderComplete } from '@wimpel/domain/orders/orderState';
+import { isOrderComplete, isUnpaidGuestOrder } from '@wimpel/domain/orders/orderState';
 import { pick } from 'es-toolkit';
 import { upsertRows } from '../database/writeRows';
 import type { Booking } from '../sync/Booking';
@@ -9,11 +9,15 @@ export async function projectOrders({ db, clubId, festivalId, orders }: Booking)
     clubId,
     festivalId,
     ...pick(state.order, ['id', 'registerId', 'tableNo', 'visitId', 'createdAt', 'source', 'guestCode']),
-    ...pick(state, ['status', 'dueCents', 'lastRecordAt']),
+    ...pick(state, ['status', 'lastRecordAt']),
     createdBy: state.order.authorId,
+    dueCents: isUnpaidGuestOrder(state) ? 0 : state.dueCents,
     isComplete: isOrderComplete(state),
+    isUnpaidGuestOrder: isUnpaidGuestOrder(state),
   }));
-  const lineRows = orders.flatMap((state) =>
+  // A guest order gets its line rows with its payment, so that no report counts what was never sold.
+  const soldOrders = orders.filter((state) => !isUnpaidGuestOrder(state));
+  const lineRows = soldOrders.flatMap((state) =>
     state.lines.map((line) => ({ clubId, festivalId, ...pick(line, ORDER_LINE_FIELDS) })),
   );
 

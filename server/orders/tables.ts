@@ -36,6 +36,8 @@ interface OrderRow
   createdBy: string | null;
   createdAt: string;
   isComplete: boolean;
+  /** Such an order is no sale yet, and its `dueCents` is 0. */
+  isUnpaidGuestOrder: boolean;
 }
 
 export interface OrderTables {

@@ -28,6 +28,14 @@ input { width: 100%; min-height: 52px; padding: 0 12px; border: 1px solid var(--
 .button.danger { background: linear-gradient(135deg, #dc2626, #b91c1c); }
 .code { padding: 12px 4px; border-radius: 12px; background: var(--inset); color: var(--text); font-size: min(1.25rem, 6vw);
   font-weight: 700; letter-spacing: 0.04em; text-align: center; user-select: all; }
+.small { font-size: 0.8125rem; }
+.rows { display: grid; gap: 6px; }
+.rows div { display: flex; flex-wrap: wrap; justify-content: space-between; column-gap: 12px; }
+.rows dt { flex: 1 1 8rem; }
+.rows dd { margin-left: auto; font-weight: 600; font-variant-numeric: tabular-nums; text-align: right; }
+.rows.small { color: var(--muted); }
+.rows.total { padding-top: 12px; border-top: 1px dashed var(--outline); font-size: 1.25rem; font-weight: 700; }
+.qr-code { width: 200px; margin-inline: auto; }
 .error { padding: 12px; border-radius: 12px; background: var(--red-tint); color: var(--red); font-weight: 500; }
 footer { display: flex; flex-wrap: wrap; justify-content: center; padding: 8px 0; }
 footer a { padding: 14px 12px; color: var(--blue); font-size: 0.875rem; font-weight: 600; text-decoration: none; }
