@@ -11,9 +11,15 @@ const NO_RELATIVE_LAYER = {
   regex: '^(\\.\\./)+(app|components|contexts|dev|domain|hooks|server|services|stores|test)/',
   message: 'Import another layer through @/ or its package name.',
 };
+// guest/ has directories of its own that are named like the app's layers.
+const NO_RELATIVE_LAYER_FROM_GUEST = { ...NO_RELATIVE_LAYER, regex: '^\\.\\./\\.\\./' };
+const NO_LARGE_PACKAGES = {
+  regex: '^(zod|expo-router|react-native-reanimated|@expo/vector-icons|@react-navigation)',
+  message: 'This package does not fit the size budget of the guest page.',
+};
 
 /** Restricts the `@/` imports of `files` to `allowedPaths`. See docs/architecture.md. */
-function restrictImports(files, allowedPaths, otherPatterns) {
+function restrictImports(files, allowedPaths, otherPatterns, relativePattern = NO_RELATIVE_LAYER) {
   const layerPattern = {
     regex: allowedPaths.length > 0 ? `^@/(?!(${allowedPaths.join('|')})(/|$))` : '^@/',
     message: `This layer may import only: ${allowedPaths.join(', ') || 'packages'}.`,
@@ -21,7 +27,7 @@ function restrictImports(files, allowedPaths, otherPatterns) {
   return {
     files,
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns: [layerPattern, NO_RELATIVE_LAYER, ...otherPatterns] }] },
+    rules: { 'no-restricted-imports': ['error', { patterns: [layerPattern, relativePattern, ...otherPatterns] }] },
   };
 }
 
@@ -70,6 +76,13 @@ module.exports = defineConfig([
   restrictClientImports('app', ['components', 'hooks', 'contexts']),
   restrictClientImports('components', ['components', 'hooks', 'contexts']),
   restrictClientImports('components/ui', ['contexts/ThemeContext']),
+  restrictImports(
+    ['guest/**/*.{ts,tsx}'],
+    ['components/ui', 'contexts/ThemeContext', 'hooks/useLanguage', 'constants', 'locales/(de|en)/common'],
+    [NO_SERVER, NO_LARGE_PACKAGES],
+    NO_RELATIVE_LAYER_FROM_GUEST,
+  ),
+  restrictImports(['guest/build/**'], [], [NO_REACT]),
   restrictClientImports('hooks', ['hooks', 'stores', 'services', 'contexts']),
   restrictClientImports('contexts', ['stores', 'services']),
   restrictClientImports('services', ['services'], [NO_NATIVE_ADAPTERS, NO_REACT]),

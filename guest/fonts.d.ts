@@ -1,0 +1,6 @@
+/// <reference lib="dom.iterable" />
+
+declare module '*.woff2' {
+  const url: string;
+  export default url;
+}
