@@ -3,6 +3,7 @@ import { summarizeOpenShift } from '@wimpel/domain/shifts/shiftSummary';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GuestOrdersLink } from '@/components/guests/GuestOrdersLink';
 import { RecentHistory } from '@/components/history/RecentHistory';
 import { AmountSheet } from '@/components/payment/AmountSheet';
 import { LinkRow } from '@/components/shell/LinkRow';
@@ -71,6 +72,7 @@ export function CashScreen(): ReactElement {
       >
         {summary ? <PurseCard summary={summary} /> : <NoShiftCard />}
         <CashActions shiftId={summary?.shift.id} />
+        {isLead && <GuestOrdersLink />}
         {isLead && <LeadLinks />}
         <RecentHistory />
       </ScrollBody>

@@ -1,3 +1,4 @@
+import type { PreparedPayment } from '@wimpel/domain/guests/adjustGuestOrder';
 import type { LineSelection } from '@wimpel/domain/orders/orderState';
 import { calculateSelectionTotal, refreshSelections } from '@wimpel/domain/orders/tables';
 import { createPayment } from '@wimpel/domain/receipts/createPayment';
@@ -13,6 +14,7 @@ import { useFestivalContext } from '@/contexts/FestivalContext';
 import { useCommit } from '@/hooks/festival/useCommit';
 import { useAction } from '@/hooks/useAction';
 import { useNewId } from '@/hooks/useNewId';
+import type { BuildRecords } from '@/types/festivalView';
 import { getClub } from '@/utils/settingSelectors';
 
 export interface PaymentState {
@@ -38,11 +40,16 @@ export interface PaymentState {
   pay: () => void;
 }
 
+type PreparePayment = (selections: LineSelection[], context: Parameters<BuildRecords>[0]) => PreparedPayment;
+
+const keepSelections: PreparePayment = (selections) => ({ records: [], selections });
+
 /** One payment. However often `pay` is called, it issues at most one receipt. */
 export function usePayment(
   tableNo: number,
   selections: LineSelection[],
   onPaid: (receipt: Receipt) => void,
+  preparePayment = keepSelections,
 ): PaymentState {
   const { replica } = useFestivalContext();
   const commit = useCommit();
@@ -64,11 +71,12 @@ export function usePayment(
     const records = await commit((context) => {
       // Throws if another device has used up the code since it was entered.
       if (voucher) getRedeemableVoucher(voucher.code, context);
-      return createPayment(
+      const prepared = preparePayment(refreshSelections(selections, context.orders), context);
+      const paymentRecords = createPayment(
         {
           club: getClub(context.settings),
           tableNo,
-          selections: refreshSelections(selections, context.orders),
+          selections: prepared.selections,
           tipCents,
           cashGivenCents,
           voucher,
@@ -76,6 +84,7 @@ export function usePayment(
         },
         context,
       );
+      return [...prepared.records, ...paymentRecords];
     }, actionId);
     const [receipt] = filterRecords(records, 'receipt');
     if (receipt) onPaid(receipt);
@@ -90,7 +99,7 @@ export function usePayment(
     voucher,
     discountCents,
     depositReturns,
-    canPay: selections.length > 0 && changeCents >= 0,
+    canPay: selections.some(({ qty }) => qty > 0) && changeCents >= 0,
     setTipCents,
     setCashGivenCents,
     applyVoucher: (text) => setVoucher(getRedeemableVoucher(text, replica.view)),

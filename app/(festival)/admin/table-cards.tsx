@@ -1,0 +1,1 @@
+export { TableCardsScreen as default } from '@/components/guests/TableCardsScreen';
