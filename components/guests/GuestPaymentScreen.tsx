@@ -24,8 +24,8 @@ export function GuestPaymentScreen({ state }: { state: OrderState }): ReactEleme
 
   return (
     <FestivalScreen
-      title={t('guests.orderTitle', { code: formatGuestCode(state.order.guestCode ?? '') })}
-      subtitle={t('common.table', { tableNo })}
+      title={formatGuestCode(state.order.guestCode ?? '')}
+      subtitle={`${t('common.table', { tableNo })} · ${t('guests.order')}`}
       actions={<IconButton icon="swap-horizontal" label={t('guests.changeTable')} onPress={() => setSheet('table')} />}
     >
       <PaymentLayout payment={payment}>

@@ -10,15 +10,20 @@ import { TextField } from '@/components/ui/form/TextField';
 import { Column, Row } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
+import { useTheme } from '@/contexts/ThemeContext';
 import { useGuestNode } from '@/hooks/guests/useGuestNode';
 import { useTableCardsForm } from '@/hooks/guests/useTableCardsForm';
 import { GuestNodeField } from './GuestNodeField';
 import { TableCardPreview } from './TableCardPreview';
 
+/** At 100% text size. */
+const MIN_FIELD_WIDTH = 80;
+
 export function TableCardsScreen(): ReactElement {
   const { t } = useTranslation();
   const node = useGuestNode();
   const { form, firstCard } = useTableCardsForm(node);
+  const fieldStyle = { minWidth: MIN_FIELD_WIDTH * useTheme().fontScale };
   const { control } = form;
   const format = form.watch('format');
 
@@ -34,11 +39,11 @@ export function TableCardsScreen(): ReactElement {
       <ScrollBody footer={footer}>
         <TableCardPreview card={firstCard} isPortrait={format === 'flat'} />
         <Card>
-          <Row gap="md" align="flex-start">
-            <Column fills>
+          <Row wraps gap="md" align="flex-start">
+            <Column fills style={fieldStyle}>
               <TextField control={control} name="firstTableNo" label={t('guests.firstTable')} inputMode="numeric" />
             </Column>
-            <Column fills>
+            <Column fills style={fieldStyle}>
               <TextField control={control} name="lastTableNo" label={t('guests.lastTable')} inputMode="numeric" />
             </Column>
           </Row>

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Card, Divider } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
 import { LeaderRow } from '@/components/ui/LeaderRow';
 import { Notice } from '@/components/ui/Notice';
@@ -32,14 +32,10 @@ function CodeCard({ order }: { order: GuestOrderSummary }): ReactElement {
         <Text variant="display">{order.code}</Text>
       </Column>
       {order.status === 'awaitingPayment' && (
-        <>
-          <Column align="center">
-            <QrCode value={order.code} label={texts.orderQrCode} size={168} />
-            <Badge tone="amber" icon="time" label={texts.formatValidity(order.remainingMinutes)} />
-          </Column>
-          <Divider />
-          <TotalRow label={texts.toPay} cents={order.totalCents} />
-        </>
+        <Column align="center">
+          <QrCode value={order.code} label={texts.orderQrCode} size={168} />
+          <Badge tone="amber" icon="time" label={texts.formatValidity(order.remainingMinutes)} />
+        </Column>
       )}
     </Card>
   );
@@ -80,21 +76,21 @@ function LinesCard({ order }: { order: GuestOrderSummary }): ReactElement {
 export function OrderScreen({ menu, token }: { menu: GuestMenu; token: string }): ReactElement {
   const texts = useTexts();
   const { data: order, error, refetch } = useGuestOrder(token);
-  const offersNextOrder = menu.isOrderingOpen && order !== undefined && order.status !== 'awaitingPayment';
+  const footer =
+    order?.status === 'awaitingPayment' ? (
+      <TotalRow label={texts.toPay} cents={order.totalCents} />
+    ) : (
+      order &&
+      menu.isOrderingOpen && <Button icon="add" label={texts.newOrder} maxScale={BAR_MAX_SCALE} onPress={openMenu} />
+    );
 
   return (
-    <Page
-      header={<BackHeader subtitle={menu.festivalName} />}
-      footer={
-        offersNextOrder && <Button icon="add" label={texts.newOrder} maxScale={BAR_MAX_SCALE} onPress={openMenu} />
-      }
-      legalLinks={menu.legalLinks}
-    >
+    <Page header={<BackHeader subtitle={menu.festivalName} />} footer={footer} legalLinks={menu.legalLinks}>
       {order ? (
         <>
           {error && <Notice tone="amber" message={texts.outdated} />}
           <OrderStatusCard status={order.status} />
-          <CodeCard order={order} />
+          {order.status !== 'expired' && <CodeCard order={order} />}
           {order.lines.length > 0 && <LinesCard order={order} />}
         </>
       ) : (

@@ -3,7 +3,6 @@ import type * as en from '../en';
 export const guests: typeof en.guests = {
   orders: 'Gastbestellungen',
   order: 'Gastbestellung',
-  orderTitle: 'Bestellung {{code}}',
   waitingCount: '{{total}} offen',
   waiting: 'Noch nicht bezahlt',
   noneWaiting: 'Niemand wartet',

@@ -1,7 +1,6 @@
 export const guests = {
   orders: 'Guest orders',
   order: 'Guest order',
-  orderTitle: 'Order {{code}}',
   waitingCount: '{{total}} waiting',
   waiting: 'Waiting for payment',
   noneWaiting: 'Nobody is waiting',

@@ -12,14 +12,15 @@ const PENNANT_WIDTH = 10;
 const MARK_LINE = `0.5pt dashed ${LIGHT_PALETTE.muted}`;
 
 const CARD_CSS = `
-  .page { display: grid; grid-auto-rows: 128mm; }
+  /* The padding puts the fold in the middle of the sheet. */
+  .page { display: grid; grid-auto-rows: 128mm; padding-top: 7.8mm; }
   .page + .page { break-before: page; }
   .card { display: flex; flex-direction: column; min-width: 0; padding: 4mm; text-align: center; overflow: hidden; }
   .card > svg { flex: none; }
   .content { flex: 1; display: flex; align-items: center; justify-content: space-evenly; }
   .table-label { font-size: 1.6em; font-weight: 600; }
   .table-number { color: ${BRAND.primary}; font-size: 11em; font-weight: 700; line-height: 1; letter-spacing: -0.03em; }
-  .table:only-child { font-size: 1.5em; }
+  .table:only-child { font-size: 1.3em; }
   .code { font-weight: 600; }
   .code svg { display: block; margin: 0 auto; }
   .folded { font-size: 13pt; }
