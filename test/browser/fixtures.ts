@@ -42,7 +42,7 @@ export const test = base.extend({
   openApp: async ({ browser, appUrl, server }, provide) => {
     const contexts = [];
     const errors = [];
-    await provide(async ({ serverUrl = server.url, ...contextOptions } = {}) => {
+    await provide(async ({ serverUrl = server.url, startUrl = '/', ...contextOptions } = {}) => {
       const context = await browser.newContext({ baseURL: appUrl, viewport: PHONE, ...contextOptions });
       contexts.push(context);
       await context.addInitScript(
@@ -54,7 +54,7 @@ export const test = base.extend({
       page.on('console', (message) => {
         if (message.type() === 'error' && !NETWORK_MESSAGE_PATTERN.test(message.text())) errors.push(message.text());
       });
-      await page.goto('/');
+      await page.goto(startUrl);
       return new AppPage(page);
     });
     for (const context of contexts) await context.close();
