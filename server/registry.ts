@@ -5,6 +5,9 @@ import { registerAllergenRoutes } from './allergens/allergenRoutes';
 import type { ServerContext } from './context';
 import { registerExpenseRoutes } from './expenses/expenseRoutes';
 import { registerFestivalRoutes } from './festivals/festivalRoutes';
+import { registerDigitalReceiptRoutes } from './guests/digitalReceiptRoutes';
+import { registerGuestOrderRoutes } from './guests/guestOrderRoutes';
+import { registerGuestPageRoutes } from './guests/guestPageRoutes';
 import type { HttpApp } from './http/createHttpApp';
 import type { Job } from './jobs/defineJob';
 import { registerMenuRoutes } from './menu/menuRoutes';
@@ -35,6 +38,9 @@ export const ROUTE_REGISTRARS: ((app: HttpApp, context: ServerContext) => void)[
   registerFestivalRoutes,
   registerMenuRoutes,
   registerServingRoutes,
+  registerGuestPageRoutes,
+  registerGuestOrderRoutes,
+  registerDigitalReceiptRoutes,
   registerStockRoutes,
   registerExpenseRoutes,
   registerAllergenRoutes,

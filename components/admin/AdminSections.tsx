@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AllergensAdminRow } from '@/components/allergens/AllergensAdminRow';
 import { ExpensesAdminRow } from '@/components/expenses/ExpensesAdminRow';
 import { DetailsAdminRow, ModulesAdminRow, StatusAdminRow } from '@/components/festivals/FestivalAdminRows';
+import { TableCardsAdminRow } from '@/components/guests/TableCardsAdminRow';
 import { ArchiveAdminRow, ArticlesAdminRow, CategoriesAdminRow } from '@/components/menu/MenuAdminRows';
 import { ConnectionAdminRow } from '@/components/nodes/ConnectionAdminRow';
 import { OwnConsumptionAdminRow, RecipesAdminRow, StockAdminRow } from '@/components/stock/StockAdminRows';
@@ -28,6 +29,7 @@ export function AdminSections(): ReactElement {
         title={t('admin.festival')}
         rows={[
           { component: TeamAdminRow },
+          { component: TableCardsAdminRow },
           { component: VouchersAdminRow, module: 'vouchers' },
           { component: ModulesAdminRow },
           { component: DetailsAdminRow },

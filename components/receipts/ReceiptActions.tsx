@@ -3,6 +3,7 @@ import type { Receipt } from '@wimpel/domain/receipts/receipt';
 import type { Stamped } from '@wimpel/domain/sync/records';
 import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { GuestReceiptTile } from '@/components/guests/GuestReceiptTile';
 import { ActionTile } from '@/components/ui/ActionTile';
 import { Row } from '@/components/ui/Layout';
 import { useShareReceipt } from '@/hooks/receipts/useShareReceipt';
@@ -18,7 +19,7 @@ function ShareReceiptTile({ layout }: ReceiptActionProps): ReactElement {
 }
 
 /** Each renders an `ActionTile`, or `null` where its action is not available. */
-const ACTION_TILES: ComponentType<ReceiptActionProps>[] = [ShareReceiptTile];
+const ACTION_TILES: ComponentType<ReceiptActionProps>[] = [GuestReceiptTile, ShareReceiptTile];
 
 /** The ways to hand a receipt to the guest. */
 export function ReceiptActions(props: ReceiptActionProps): ReactElement {

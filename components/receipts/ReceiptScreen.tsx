@@ -26,6 +26,16 @@ function NextSteps({ tableNo }: TableProps): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const dueCents = calculateDueCents(useTableLines(tableNo));
+  if (useLocalSearchParams().isGuestOrder === 'true') {
+    return (
+      <Button
+        label={t('guests.nextGuest')}
+        trailingIcon="arrow-forward"
+        onPress={() => router.dismissTo('/guest-orders')}
+      />
+    );
+  }
+
   const nextTable: ButtonProps = { label: t('receipts.nextTable'), onPress: () => router.dismissTo('/') };
   const remainingBill: ButtonProps = {
     label: t('receipts.remainingBill', { amount: formatMoney(dueCents) }),

@@ -7,6 +7,7 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { hideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { FontIconProvider } from '@/components/ui/FontIconProvider';
 import { AppContext, type AppLoader } from '@/contexts/AppContext';
 import { useLoadedValue } from '@/hooks/useLoadedValue';
 import { CrashScreen } from './CrashScreen';
@@ -36,5 +37,9 @@ export function AppBootstrap({ loadApp, children }: AppBootstrapProps): ReactEle
   }, [isSettled]);
 
   if (!isSettled) return null;
-  return value ? <AppContext value={value}>{children}</AppContext> : <CrashScreen error={error} retry={retry} />;
+  return (
+    <FontIconProvider>
+      {value ? <AppContext value={value}>{children}</AppContext> : <CrashScreen error={error} retry={retry} />}
+    </FontIconProvider>
+  );
 }

@@ -1,4 +1,5 @@
 import type { Role } from '@wimpel/domain/accounts/permissions';
+import { FESTIVAL_DEFAULTS } from '@wimpel/domain/festivals/festival';
 import { findCredential } from '@wimpel/server/accounts/accountQueries';
 import type { ServerContext } from '@wimpel/server/context';
 import { addDays, format, getYear } from 'date-fns';
@@ -33,7 +34,11 @@ export async function seedDemoClub(context: ServerContext): Promise<void> {
 
   const today = new Date(context.clock.now());
   const club = await seedClub(context, 'Musikverein Lindach', accounts);
-  const activeFestival = await seedFestival(context, club, createFestivalSeed('Dorffest', today, 3), DEMO_MENU);
+  const activeSeed = {
+    ...createFestivalSeed('Dorffest', today, 3),
+    modules: { ...FESTIVAL_DEFAULTS.modules, qr: true },
+  };
+  const activeFestival = await seedFestival(context, club, activeSeed, DEMO_MENU);
   const stockedFestival = await seedStock(context, activeFestival);
   await seedStockCount(context, stockedFestival);
   await seedOpenTables(context, stockedFestival);

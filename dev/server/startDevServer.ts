@@ -4,6 +4,7 @@ import { seedDemoClub } from '../demo/seedDemoClub';
 import { FakeMailer } from '../fakes/FakeMailer';
 import { createDevDependencies } from './createDevDependencies';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases';
+import { prepareGuestPage } from './prepareGuestPage';
 
 export const DEV_SERVER_PORT = Number(process.env.PORT ?? 3000);
 
@@ -20,5 +21,6 @@ export async function startDevServer(databaseUrl = DEV_DATABASE_URL): Promise<Se
   console.log(`\nServer: http://localhost:${DEV_SERVER_PORT}\nLogins:`);
   for (const { role, email, password } of demoAccounts)
     console.log(`  ${role.padEnd(8)} ${email.padEnd(26)} ${password}`);
+  await prepareGuestPage(server.context);
   return server;
 }

@@ -4,6 +4,7 @@ export type RuleErrorCode =
   | 'alreadyReversed'
   | 'festivalClosed'
   | 'forbidden'
+  | 'guestOrderUnknown'
   | 'insecureAddress'
   | 'insufficientCash'
   | 'invalidAddress'

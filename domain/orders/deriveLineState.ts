@@ -44,6 +44,8 @@ export function deriveLineState({ order, line, origin, receipts, lineRecords }: 
   const lastMove = filterRecords(lineRecords, 'tableMove')
     .sort((left, right) => left.moveCount - right.moveCount || compareStrings(left.id, right.id))
     .at(-1);
+  // A guest's waiting time starts with the payment, which sends the order to the kitchen.
+  const guestPayment = order.source === 'qr' ? receipts[0] : undefined;
   const arrivalDelayMs = Date.parse(origin.receivedAt ?? origin.createdAt) - Date.parse(origin.createdAt);
 
   return {
@@ -51,7 +53,7 @@ export function deriveLineState({ order, line, origin, receipts, lineRecords }: 
     visitId: order.visitId,
     tableNo: lastMove?.toTableNo ?? origin.tableNo,
     moveCount: lastMove?.moveCount ?? 0,
-    orderedAt: origin.type === 'lineReplacement' ? origin.orderedAt : origin.createdAt,
+    orderedAt: origin.type === 'lineReplacement' ? origin.orderedAt : (guestPayment ?? origin).createdAt,
     authorId: origin.authorId,
     isUnsent: origin.receivedAt === null,
     isLateArrival: arrivalDelayMs > LATE_ARRIVAL_THRESHOLD_MS,

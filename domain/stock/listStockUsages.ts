@@ -23,7 +23,8 @@ function getInheritedQty(replacement: LineReplacement, lines: LineState[]): numb
 /** Every unit uses stock unless it was cancelled before its delivery. `records` are those of the order. */
 export function listStockUsages({ order, lines, receipts }: OrderState, records: StampedRecord[]): StockUsage[] {
   // A guest's order reaches the kitchen only when it is paid.
-  if (order.source === 'qr' && receipts.length === 0) return [];
+  const sale = order.source === 'qr' ? receipts[0] : order;
+  if (!sale) return [];
   const replacements = sortRecords(filterRecords(records, 'lineReplacement'));
 
   return lines.flatMap((line) => {
@@ -34,7 +35,7 @@ export function listStockUsages({ order, lines, receipts }: OrderState, records:
       orderId: order.id,
       lineId: line.id,
       ingredientId,
-      usedAt: (replacement ?? order).createdAt,
+      usedAt: (replacement ?? sale).createdAt,
       qtyMilli: usedQty * qtyMilli,
     }));
   });

@@ -18,7 +18,8 @@ export function useBoardAlerts(board: BoardGroup[]): void {
 
   useEffect(() => {
     const previousIds = knownLineIds.current;
-    knownLineIds.current = new Set(orders.flatMap((order) => order.lines.map((line) => line.id)));
+    const releasedOrders = orders.filter((order) => !order.isHeld);
+    knownLineIds.current = new Set(releasedOrders.flatMap((order) => order.lines.map((line) => line.id)));
     const hasNewLine =
       previousIds !== null && board.some((group) => group.lines.some((line) => !previousIds.has(line.id)));
     if (hasNewLine && isFocused && isSoundEnabled) adapters.playNewOrderSound();

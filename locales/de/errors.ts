@@ -11,6 +11,8 @@ export const errors: typeof en.errors = {
   emailTaken: 'Mit dieser E-Mail-Adresse gibt es schon ein Konto.',
   festivalClosed: 'Das Fest ist abgeschlossen und nimmt keine Bestellungen mehr an.',
   forbidden: 'Deine Rolle erlaubt das nicht. Frag einen Admin deines Vereins.',
+  guestOrderUnknown:
+    'Zu diesem Code gibt es keine Bestellung. Prüfe Code und Verbindung oder lass den Gast neu bestellen.',
   insecureAddress: 'Außerhalb des Fest-WLANs muss die Adresse mit https:// beginnen.',
   insufficientCash: 'Das Bargeld reicht nicht für Betrag und Trinkgeld.',
   internal: 'Das hat nicht geklappt. Versuch es gleich noch einmal.',

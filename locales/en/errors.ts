@@ -9,6 +9,7 @@ export const errors = {
   emailTaken: 'There is already an account with this e-mail address.',
   festivalClosed: 'The festival is closed and takes no new orders.',
   forbidden: 'Your role does not allow this. Ask an admin of your club.',
+  guestOrderUnknown: 'No order has this code. Check the code and your connection, or ask the guest to order again.',
   insecureAddress: 'Outside the festival Wi-Fi, the address must start with https://.',
   insufficientCash: 'The cash does not cover the amount and the tip.',
   internal: 'That did not work. Try again in a moment.',

@@ -10,6 +10,7 @@ export { counter } from './counter';
 export { errors } from './errors';
 export { expenses } from './expenses';
 export { festivals } from './festivals';
+export { guests } from './guests';
 export { join } from './join';
 export { history } from './history';
 export { menu } from './menu';

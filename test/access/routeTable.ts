@@ -20,6 +20,14 @@ export const EXPECTED_CALLERS = {
   'POST /auth/forgot': EVERYONE,
   'POST /auth/reset': EVERYONE,
 
+  'GET /guest/:clubId/:festivalId': EVERYONE,
+  'GET /guest-assets/*': EVERYONE,
+  'GET /guest/:clubId/:festivalId/menu': EVERYONE,
+  'GET /guest/:clubId/:festivalId/orders/:token': EVERYONE,
+  'PUT /guest/:clubId/:festivalId/orders/:token': EVERYONE,
+  'GET /receipts/:clubId/:receiptId': EVERYONE,
+  'GET /receipts/:clubId/:receiptId/pdf': EVERYONE,
+
   'GET /join': EVERYONE,
   'POST /auth/invitation': EVERYONE,
   'POST /auth/join': EVERYONE,
