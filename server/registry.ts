@@ -7,6 +7,9 @@ import { registerExpenseRoutes } from './expenses/expenseRoutes';
 import { registerExportRoutes } from './exports/exportRoutes';
 import { registerFestivalRoutes } from './festivals/festivalRoutes';
 import { registerFiscalRoutes } from './fiscal/fiscalRoutes';
+import { registerDigitalReceiptRoutes } from './guests/digitalReceiptRoutes';
+import { registerGuestOrderRoutes } from './guests/guestOrderRoutes';
+import { registerGuestPageRoutes } from './guests/guestPageRoutes';
 import type { HttpApp } from './http/createHttpApp';
 import type { Job } from './jobs/defineJob';
 import { registerMenuRoutes } from './menu/menuRoutes';
@@ -43,6 +46,9 @@ export const ROUTE_REGISTRARS: ((app: HttpApp, context: ServerContext) => void)[
   registerMenuRoutes,
   registerServingRoutes,
   registerPrintingRoutes,
+  registerGuestPageRoutes,
+  registerGuestOrderRoutes,
+  registerDigitalReceiptRoutes,
   registerStockRoutes,
   registerExpenseRoutes,
   registerAllergenRoutes,

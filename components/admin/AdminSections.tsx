@@ -4,6 +4,7 @@ import { AllergensAdminRow } from '@/components/allergens/AllergensAdminRow';
 import { ExpensesAdminRow } from '@/components/expenses/ExpensesAdminRow';
 import { DetailsAdminRow, ModulesAdminRow, StatusAdminRow } from '@/components/festivals/FestivalAdminRows';
 import { FiscalAdminRow } from '@/components/fiscal/FiscalAdminRow';
+import { TableCardsAdminRow } from '@/components/guests/TableCardsAdminRow';
 import { ArchiveAdminRow, ArticlesAdminRow, CategoriesAdminRow } from '@/components/menu/MenuAdminRows';
 import { ConnectionAdminRow } from '@/components/nodes/ConnectionAdminRow';
 import { PlanAdminRow } from '@/components/plans/PlanAdminRow';
@@ -31,6 +32,7 @@ export function AdminSections(): ReactElement {
         title={t('admin.festival')}
         rows={[
           { component: TeamAdminRow },
+          { component: TableCardsAdminRow },
           { component: VouchersAdminRow, module: 'vouchers' },
           { component: ModulesAdminRow },
           { component: DetailsAdminRow },

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { roleSchema, type Role } from '@wimpel/domain/accounts/permissions';
+import { FESTIVAL_DEFAULTS } from '@wimpel/domain/festivals/festival';
 import { findCredential } from '@wimpel/server/accounts/accountQueries';
 import { runClubWrite } from '@wimpel/server/changes/runClubWrite';
 import type { ServerContext } from '@wimpel/server/context';
@@ -36,12 +37,11 @@ function createFestivalSeed(name: string, start: Date, dayCount: number): Festiv
 
 async function seedCurrentFestivals(context: ServerContext, club: SeededClub): Promise<void> {
   const today = new Date(context.clock.now());
-  const activeFestival = await seedFestival(
-    context,
-    club,
-    createFestivalSeed('Dorffest', addDays(today, -1), 3),
-    DEMO_MENU,
-  );
+  const activeSeed = {
+    ...createFestivalSeed('Dorffest', addDays(today, -1), 3),
+    modules: { ...FESTIVAL_DEFAULTS.modules, qr: true },
+  };
+  const activeFestival = await seedFestival(context, club, activeSeed, DEMO_MENU);
   const stockedFestival = await seedStock(context, activeFestival);
   await seedSales(context, stockedFestival, DAILY_ORDER_COUNT);
   await seedStockCount(context, stockedFestival);

@@ -7,6 +7,7 @@ import { FakeMailer } from '../fakes/FakeMailer';
 import { createDevDependencies } from './createDevDependencies';
 import { createDatabaseIfMissing, DEV_DATABASE_URL } from './databases';
 import { registerFakeSignerRoute } from './registerFakeSignerRoute';
+import { prepareGuestPage } from './prepareGuestPage';
 
 export const DEV_SERVER_PORT = Number(process.env.PORT ?? 3000);
 
@@ -27,6 +28,7 @@ export async function startDevServer(databaseUrl = DEV_DATABASE_URL): Promise<Se
   for (const { role, email, password } of demoAccounts)
     console.log(`  ${role.padEnd(8)} ${email.padEnd(26)} ${password}`);
   console.log(`Fiscal module: curl -X PUT http://localhost:${DEV_SERVER_PORT}/dev/fiscal/down (or slow, or up)`);
+  await prepareGuestPage(server.context);
 
   const demoClub = await findDemoClub(server.context);
   // Not awaited: the app is usable without past festivals, and the next start resumes an interrupted run.

@@ -6,6 +6,7 @@ export type RuleErrorCode =
   | 'fiscalNotReady'
   | 'forbidden'
   | 'freeLimitReached'
+  | 'guestOrderUnknown'
   | 'insecureAddress'
   | 'insufficientCash'
   | 'invalidAddress'

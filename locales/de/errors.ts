@@ -22,6 +22,8 @@ export const errors: typeof en.errors = {
   fiscalUnreachable: 'Unter dieser Adresse antwortet keine TSE. Prüfe die Adresse und ob die TSE läuft.',
   forbidden: 'Deine Rolle erlaubt das nicht. Frag einen Admin deines Vereins.',
   freeLimitReached: 'Die kostenlosen Bestellungen für heute sind verbraucht.',
+  guestOrderUnknown:
+    'Zu diesem Code gibt es keine Bestellung. Prüfe Code und Verbindung oder lass den Gast neu bestellen.',
   insecureAddress: 'Außerhalb des Fest-WLANs muss die Adresse mit https:// beginnen.',
   insufficientCash: 'Das Bargeld reicht nicht für Betrag und Trinkgeld.',
   internal: 'Das hat nicht geklappt. Versuch es gleich noch einmal.',

@@ -20,6 +20,7 @@ export const errors = {
   fiscalUnreachable: 'No fiscal module answers at this address. Check the address and that the module is running.',
   forbidden: 'Your role does not allow this. Ask an admin of your club.',
   freeLimitReached: 'Today’s free orders are used up.',
+  guestOrderUnknown: 'No order has this code. Check the code and your connection, or ask the guest to order again.',
   insecureAddress: 'Outside the festival Wi-Fi, the address must start with https://.',
   insufficientCash: 'The cash does not cover the amount and the tip.',
   internal: 'That did not work. Try again in a moment.',

@@ -11,6 +11,7 @@ export { errors } from './errors';
 export { expenses } from './expenses';
 export { festivals } from './festivals';
 export { fiscal } from './fiscal';
+export { guests } from './guests';
 export { join } from './join';
 export { history } from './history';
 export { menu } from './menu';

@@ -38,6 +38,8 @@ interface OrderRow
   isComplete: boolean;
   countedAt: string | null;
   isOverLimit: boolean;
+  /** Such an order is no sale yet, and its `dueCents` is 0. */
+  isUnpaidGuestOrder: boolean;
 }
 
 export interface OrderTables {

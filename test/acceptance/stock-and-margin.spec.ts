@@ -87,7 +87,7 @@ hybridTest(
 
     await expect(admin.getText('96 l')).toBeVisible();
     await nodes.replicate();
-  for (const node of [nodes.onSite, nodes.cloud]) {
+    for (const node of [nodes.onSite, nodes.cloud]) {
       await expectStockAndMargin(node, festival, { qtyMilli: 96_000, margin: { cents: 260, percent: 65 } });
     }
   },
