@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './test/browser/findChromium';
 
@@ -6,6 +7,8 @@ export default defineConfig({
   outputDir: 'test-results/playwright',
   reporter: 'list',
   forbidOnly: true,
+  // A worker runs up to two servers, and PostgreSQL allows 100 connections by default.
+  workers: Math.min(3, availableParallelism()),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   use: {
