@@ -14,6 +14,7 @@ import { renderReceiptPdf } from './renderReceiptPdf';
 
 const RECEIPT_PATH = getReceiptPath(':clubId', ':receiptId');
 const RELOAD_INTERVAL_SECONDS = 10;
+const SIGNING_RELOAD_INTERVAL_SECONDS = 2;
 
 const TEXTS = {
   de: {
@@ -45,20 +46,28 @@ export function registerDigitalReceiptRoutes(app: HttpApp, context: ServerContex
   app.get(RECEIPT_PATH, { config: READ_CONFIG, schema }, async (request, reply) => {
     const { clubId, receiptId } = request.params;
     const language = getPageLanguage(request);
-    const layout = await loadReceiptLayout({ db, clubId }, receiptId, language, context.clock.now());
-    if (!layout) return sendPendingPage(context, reply);
+    const receipt = await loadReceiptLayout({ db, clubId }, receiptId, language, context.clock.now());
+    if (!receipt) return sendPendingPage(context, reply);
+
+    const { title } = receipt.layout;
+    const body = await renderReceiptHtml(receipt.layout);
+    // Without the PDF link, so that the guest does not save a receipt that lacks its signature.
+    if (receipt.signatureStatus === 'signing') {
+      return sendPage(context, reply.header('refresh', SIGNING_RELOAD_INTERVAL_SECONDS), { title, body });
+    }
 
     const pdfLink = html`<a class="button" href="${getReceiptPath(clubId, receiptId)}/pdf"
       >${TEXTS[language].download}</a
     >`;
-    return sendPage(context, reply, { title: layout.title, body: html`${await renderReceiptHtml(layout)}${pdfLink}` });
+    return sendPage(context, reply, { title, body: html`${body}${pdfLink}` });
   });
 
   app.get(`${RECEIPT_PATH}/pdf`, { config: PDF_CONFIG, schema }, async (request, reply) => {
     const { clubId, receiptId } = request.params;
-    const layout = await loadReceiptLayout({ db, clubId }, receiptId, getPageLanguage(request), context.clock.now());
-    if (!layout) return sendPendingPage(context, reply);
+    const receipt = await loadReceiptLayout({ db, clubId }, receiptId, getPageLanguage(request), context.clock.now());
+    if (!receipt) return sendPendingPage(context, reply);
 
+    const { layout } = receipt;
     const pdf = await renderReceiptPdf(layout);
     const fileName = createFileName(`${layout.title} ${layout.sellerName}`, 'pdf');
     return reply

@@ -1,7 +1,6 @@
 import type { Language } from '@wimpel/domain/accounts/authSchemas';
-import type { ReceiptLayout } from '@wimpel/domain/receipts/buildReceiptLayout';
 import type { ClubScope } from '../database/tables';
-import { getReceiptLayout } from '../receipts/getReceiptLayout';
+import { getReceiptLayout, type CompleteReceipt } from '../receipts/getReceiptLayout';
 
 /** Returns what both the receipt's page and its PDF show, or `null` if the receipt has not reached this node. */
 export async function loadReceiptLayout(
@@ -9,12 +8,12 @@ export async function loadReceiptLayout(
   receiptId: string,
   language: Language,
   nowMs: number,
-): Promise<ReceiptLayout | null> {
+): Promise<CompleteReceipt | null> {
   const receipt = await scope.db
     .selectFrom('receipts')
     .select('festivalId')
     .where((builder) => builder.and({ clubId: scope.clubId, id: receiptId }))
     .executeTakeFirst();
   if (!receipt) return null;
-  return (await getReceiptLayout({ ...scope, ...receipt }, receiptId, language, nowMs)).layout;
+  return getReceiptLayout({ ...scope, ...receipt }, receiptId, language, nowMs);
 }

@@ -27,7 +27,7 @@ export async function renderReceiptHtml(layout: ReceiptLayout): Promise<Html> {
     renderRows([layout.totalRow], 'total'),
     renderRows(layout.paymentRows, ''),
     renderRows(layout.vatRows, 'small'),
-    renderRows(layout.fiscalRows ?? [], 'small'),
+    renderRows(layout.fiscalRows, 'small'),
     renderLines(layout.notes),
     qrCode && html`<div class="qr-code">${qrCode}</div>`,
   ];

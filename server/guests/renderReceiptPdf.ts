@@ -56,7 +56,7 @@ export async function renderReceiptPdf(layout: ReceiptLayout): Promise<Buffer> {
   drawRows(document.font(REGULAR_FONT, 10), layout.itemRows);
   drawRows(document.font(BOLD_FONT, 13), [layout.totalRow]);
   drawRows(document.font(REGULAR_FONT, 10), layout.paymentRows);
-  drawRows(document.font(REGULAR_FONT, 9), [...layout.vatRows, ...(layout.fiscalRows ?? [])]);
+  drawRows(document.font(REGULAR_FONT, 9), [...layout.vatRows, ...layout.fiscalRows]);
   drawLines(document, layout.notes);
   if (layout.qrCode) {
     ensureSpace(document, QR_CODE_POINTS);

@@ -1,4 +1,5 @@
 import { MINUTE_MS, SECOND_MS, toTimestamp } from '@wimpel/domain/common/time';
+import { SIGNING_TIMEOUT_MS } from '@wimpel/domain/fiscal/signatureStatus';
 import { isOrderExpired } from '@wimpel/domain/orders/orderState';
 import type { Slip } from '@wimpel/domain/printing/deriveSlip';
 import type { Printer } from '@wimpel/domain/printing/printer';
@@ -9,8 +10,9 @@ import { pick } from 'es-toolkit';
 import type { ServerContext } from '../context';
 import type { FestivalColumns, FestivalScope } from '../database/tables';
 import { isOnSiteNodeLinked } from '../nodes/peerQueries';
+import { getReceiptLayout } from '../receipts/getReceiptLayout';
 import { findSetting } from '../settings/settingQueries';
-import { abortJob, listAvailableJobs, mayHavePrinted } from './jobQueue';
+import { abortJob, deferJob, listAvailableJobs, mayHavePrinted } from './jobQueue';
 import { loadSlipBlocks } from './loadSlipBlocks';
 import { reportAttempt } from './reportAttempt';
 import { findSlipOrder, getSlip, isPrintingEnabled } from './slipQueries';
@@ -19,6 +21,8 @@ import type { QueuedJob } from './tables';
 /** Exceeds a claim's request timeout plus all timeouts of one attempt. */
 export const LEASE_DURATION_MS = 25 * SECOND_MS;
 const MAX_SLIP_AGE_MS = 10 * MINUTE_MS;
+const SIGNATURE_POLL_INTERVAL_MS = SECOND_MS / 2;
+
 const UNPRINTABLE: AttemptResult = { outcome: 'failed', cause: 'unprintable', mayHavePrinted: false };
 
 /** A reprint is requested after it was issued. Someone asked for it, so it prints even if it is served. */
@@ -27,6 +31,18 @@ export async function isPaperNeeded(scope: FestivalScope, slip: Slip, nowMs: num
   if (slip.requestedAt !== slip.issuedAt) return true;
   const order = await findSlipOrder(scope, slip);
   return order === null || !(isSlipServed(slip.content, order) || isOrderExpired(order, nowMs));
+}
+
+async function isAwaitingSignature(
+  scope: FestivalScope,
+  { content, requestedAt }: Slip,
+  { language }: Printer,
+  nowMs: number,
+): Promise<boolean> {
+  if (content.kind !== 'receipt') return false;
+  // A receipt from a device whose clock is ahead would otherwise wait for as long as that clock is wrong.
+  if (nowMs - Date.parse(requestedAt) > SIGNING_TIMEOUT_MS) return false;
+  return (await getReceiptLayout(scope, content.receiptId, language, nowMs)).signatureStatus === 'signing';
 }
 
 function getStatusCheck({ content }: Slip, { hasStatusReplies }: Printer): PrintJob['statusCheck'] {
@@ -62,7 +78,7 @@ async function acquireLease({ db, clock }: ServerContext, job: QueuedJob, leaseI
   return numUpdatedRows > 0;
 }
 
-/** Leases `job` for one attempt. Returns `null` if someone else was faster, or if the job must not print and was ended. */
+/** Leases `job` for one attempt. Returns `null` if someone else was faster, or if the job was ended or deferred. */
 export async function claimJob(context: ServerContext, job: QueuedJob, leaseId: string): Promise<PrintJob | null> {
   const scope = { db: context.db, clubId: job.clubId, festivalId: job.festivalId };
   const slip = await getSlip(scope, job.slipId);
@@ -74,6 +90,8 @@ export async function claimJob(context: ServerContext, job: QueuedJob, leaseId: 
     await abortJob(context, job, 'printerRemoved');
   } else if (context.clock.now() - Date.parse(slip.requestedAt) > MAX_SLIP_AGE_MS) {
     await abortJob(context, job, 'expired');
+  } else if (await isAwaitingSignature(scope, slip, printer, context.clock.now())) {
+    await deferJob(context, job, SIGNATURE_POLL_INTERVAL_MS);
   } else if (await acquireLease(context, job, leaseId)) {
     try {
       const isCopy = slip.isCopy || mayHavePrinted(job);
@@ -85,6 +103,14 @@ export async function claimJob(context: ServerContext, job: QueuedJob, leaseId: 
     }
   }
   return null;
+}
+
+/** Like `claimJob`, but continues with the queue's next job if `job` was ended or deferred. */
+async function claimFromQueue(context: ServerContext, job: QueuedJob, leaseId: string): Promise<PrintJob | null> {
+  const claimed = await claimJob(context, job, leaseId);
+  if (claimed) return claimed;
+  const [nextJob] = await listAvailableJobs(context, job);
+  return nextJob && nextJob.slipId !== job.slipId ? claimFromQueue(context, nextJob, leaseId) : null;
 }
 
 /** Leases the next job of any idle printer to a relaying device. */
@@ -103,7 +129,7 @@ export async function claimRelayJob(
   if (jobs.length === 0 || (await isOnSiteNodeLinked(context, clubId))) return null;
 
   for (const job of jobs) {
-    const claimed = await claimJob(context, job, leaseId);
+    const claimed = await claimFromQueue(context, job, leaseId);
     if (claimed) return claimed;
   }
   return null;

@@ -7,22 +7,39 @@ import type { Database } from '../database/tables';
 import { writeNodeRecords } from '../sync/writeNodeRecords';
 import type { QueuedJob, QueueKey } from './tables';
 
-/** Returns the first job of each queue that matches `filter`, unless it is leased or waits for its retry. */
+/**
+ * Returns the first job of each queue that matches `filter`, unless it is leased or waits for its retry.
+ * A deferred job is skipped. A leased job stays first, so that a printer never has two attempts at once.
+ */
 export async function listAvailableJobs(
   { db, clock }: ServerContext,
   { clubId, festivalId, printerId }: Partial<QueueKey> = {},
 ): Promise<QueuedJob[]> {
+  const now = toTimestamp(clock.now());
   const firstJobs = await db
     .selectFrom('printJobs')
     .distinctOn(['festivalId', 'printerId', 'clubId'])
     .selectAll()
     .where((builder) => builder.and({ clubId, festivalId, printerId }))
+    .where((builder) => builder('deferredUntil', 'is', null).or('deferredUntil', '<=', now))
     .orderBy('festivalId')
     .orderBy('printerId')
     .orderBy('clubId')
+    .orderBy('leaseId', (order) => order.asc().nullsLast())
     .orderBy('position')
     .execute();
-  return firstJobs.filter((job) => job.availableAt <= toTimestamp(clock.now()));
+  return firstJobs.filter((job) => job.availableAt <= now);
+}
+
+/** Lets the later jobs of the queue pass `job` for `durationMs`, unless someone has claimed it since it was read. */
+export async function deferJob({ db, clock }: ServerContext, job: QueuedJob, durationMs: number): Promise<void> {
+  const { clubId, slipId, availableAt } = job;
+  const deferredUntil = toTimestamp(clock.now() + durationMs);
+  await db
+    .updateTable('printJobs')
+    .set({ deferredUntil, availableAt: deferredUntil })
+    .where((builder) => builder.and({ clubId, slipId, availableAt }))
+    .execute();
 }
 
 /** Restarts the time for which the queue's jobs count as unclaimed. Leases and retry delays stay. */

@@ -12,6 +12,8 @@ interface PrintJobRow extends QueueKey {
   position: Generated<number>;
   /** The end of the lease or of the retry delay. The time for which nobody claimed the job counts from here. */
   availableAt: string;
+  /** Until this time, later jobs of the queue go first. */
+  deferredUntil: string | null;
   /** Set from a claim until its report. */
   leaseId: string | null;
   failureCount: Generated<number>;
