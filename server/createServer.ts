@@ -43,7 +43,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   };
   enforceAccess(app, context);
   for (const registerRoutes of ROUTE_REGISTRARS) registerRoutes(app, context);
-  const worker = await startWorker(context, pool, JOBS);
+  const stopWorker = await startWorker(context, pool, JOBS);
 
   app.server.once('listening', () => {
     listeningAddress = app.server.address() as AddressInfo;
@@ -57,7 +57,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     await stopReplication?.();
     await context.printDispatcher.stop();
     await app.close();
-    await worker.stop();
+    await stopWorker();
     await db.destroy();
   }
   return { app, context, close };
