@@ -16,7 +16,8 @@ runProgram(async () => {
   await runSimulation({
     firstSeed,
     seedCount,
-    onSeedPassed: (seed, operationCount) => console.log(`seed ${seed} passed with ${operationCount} operations`),
+    onSeedPassed: (seed, { survivingOperations }) =>
+      console.log(`seed ${seed} passed with ${survivingOperations.length} operations`),
   });
   console.log(`${seedCount} seeds passed in ${Math.round((performance.now() - startMs) / 1000)} s`);
 });

@@ -32,11 +32,11 @@ export const PRINTING_ACTIONS = {
 };
 
 export const PRINTING_INVARIANTS = {
-  'every order for the grill has one order slip': ({ tables }) => {
+  'every staff order for the grill has one order slip': ({ tables }) => {
     const grillOrders = tables.records.filter(
-      ({ type, body }) => type === 'order' && body.lines[0].categoryName === 'Grill',
+      ({ type, body }) => type === 'order' && body.source !== 'qr' && body.lines[0].categoryName === 'Grill',
     );
-    const orderSlips = tables.slips.filter((row) => row.content.kind === 'order');
+    const orderSlips = tables.slips.filter(({ content }) => content.kind === 'order' && content.guestCode === null);
     assert.deepEqual(orderSlips.map((row) => row.order_id).sort(), grillOrders.map((row) => row.id).sort());
   },
   'exactly the pending slips are queued': ({ tables, onSiteTables }) => {

@@ -4,6 +4,7 @@ import { partition } from 'es-toolkit';
 import { backUpDatabase, restoreDatabase } from '../support/databaseBackup';
 import { replicateAll } from '../support/pairedNodes';
 import { CASH_ACTIONS, CASH_INVARIANTS } from './cashActions';
+import { GUEST_ACTIONS, GUEST_INVARIANTS } from './guests';
 import { INVARIANTS } from './invariants';
 import { PRINTING_ACTIONS, PRINTING_INVARIANTS } from './printing';
 import { Random } from './Random';
@@ -22,8 +23,21 @@ const DEVICE_ROLES = ['waiter', 'waiter', 'waiter', 'waiter', 'counter', 'cashie
 /** A run spans more than an hour, so access tokens expire during it. */
 const MAX_STEP_DURATION_MS = 60 * SECOND_MS;
 
-const ALL_ACTIONS = { ...USER_ACTIONS, ...CASH_ACTIONS, ...STOCK_ACTIONS, ...PRINTING_ACTIONS, ...SYSTEM_ACTIONS };
-const ALL_INVARIANTS = { ...INVARIANTS, ...CASH_INVARIANTS, ...STOCK_INVARIANTS, ...PRINTING_INVARIANTS };
+const ALL_ACTIONS = {
+  ...USER_ACTIONS,
+  ...CASH_ACTIONS,
+  ...STOCK_ACTIONS,
+  ...PRINTING_ACTIONS,
+  ...GUEST_ACTIONS,
+  ...SYSTEM_ACTIONS,
+};
+const ALL_INVARIANTS = {
+  ...INVARIANTS,
+  ...CASH_INVARIANTS,
+  ...STOCK_INVARIANTS,
+  ...PRINTING_INVARIANTS,
+  ...GUEST_INVARIANTS,
+};
 const WEIGHTED_ACTIONS = Object.values(ALL_ACTIONS).flatMap((action) => Array(action.weight).fill(action));
 
 async function createWorld(setup, seed) {
@@ -92,7 +106,7 @@ async function recover({ cloud, onSite, devices, disks, network, replicationCont
   };
 }
 
-/** Runs one festival evening with faults. Throws if an invariant is violated, and returns the number of operations. */
+/** Runs one festival evening with faults. Throws if an invariant is violated, and returns the outcome. */
 export async function runSeed(setup, seed) {
   const world = await createWorld(setup, seed);
   for (let step = 0; step < STEP_COUNT; step += 1) await runStep(world);
@@ -105,5 +119,5 @@ export async function runSeed(setup, seed) {
       throw new Error(`invariant "${name}" is violated: ${cause.message}`);
     }
   }
-  return outcome.survivingOperations.length;
+  return outcome;
 }

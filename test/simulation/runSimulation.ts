@@ -16,7 +16,7 @@ import { SimulatedNetwork } from './SimulatedNetwork';
 const START_MS = Date.parse('2027-07-10T18:00:00.000Z');
 
 /** Options of `createTestFestival`. A record type that needs a module enables it here. */
-const FESTIVAL_OPTIONS = { ...FISCAL_OPTIONS, mode: 'hybrid' };
+const FESTIVAL_OPTIONS = { modules: { ...FISCAL_OPTIONS.modules, qr: true }, mode: 'hybrid' };
 
 /** PostgreSQL itself never crashes here, so these sessions need not wait for the disk. */
 function disableSynchronousCommit(databaseUrl) {
@@ -58,12 +58,12 @@ export async function runSimulation({ firstSeed, seedCount, onSeedPassed = noop 
     for (const node of nodes) node.initialBackup = await backUpDatabase(node);
 
     for (const seed of range(firstSeed, firstSeed + seedCount)) {
-      const operationCount = await runSeed({ cloud, onSite, clock, festival }, seed).catch((cause) => {
+      const outcome = await runSeed({ cloud, onSite, clock, festival }, seed).catch((cause) => {
         throw new Error(`seed ${seed} failed. Replay it with: npm run simulate -- --seeds 1 --first-seed ${seed}`, {
           cause,
         });
       });
-      onSeedPassed(seed, operationCount);
+      onSeedPassed(seed, outcome);
     }
   } finally {
     for (const node of nodes) {

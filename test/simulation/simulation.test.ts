@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { recordSchema } from '@wimpel/domain/sync/records';
 import { bookOperations } from '@wimpel/server/sync/bookOperations';
-import { afterEach, expect, it, vi } from 'vitest';
+import { difference } from 'es-toolkit';
+import { afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 import { runSimulation } from './runSimulation';
 
 const TIMEOUT_MS = 180_000;
+const SEED_COUNT = 5;
 
 vi.mock('@wimpel/server/sync/bookOperations', async (importOriginal) => {
   const original = await importOriginal();
@@ -30,12 +33,32 @@ function breakDeduplication() {
   });
 }
 
-it('keeps every invariant under faults', { timeout: TIMEOUT_MS }, async () => {
-  const onSeedPassed = vi.fn();
+describe('a run of a few seeds', () => {
+  const outcomes = [];
+  const listRows = (tableName) => outcomes.flatMap(({ tables }) => tables[tableName]);
 
-  await runSimulation({ firstSeed: 1, seedCount: 3, onSeedPassed });
+  beforeAll(
+    () =>
+      runSimulation({ firstSeed: 1, seedCount: SEED_COUNT, onSeedPassed: (_seed, outcome) => outcomes.push(outcome) }),
+    TIMEOUT_MS,
+  );
 
-  expect(onSeedPassed).toHaveBeenCalledTimes(3);
+  it('keeps every invariant under faults', () => {
+    expect(outcomes).toHaveLength(SEED_COUNT);
+  });
+
+  it('books every record type', () => {
+    const expectedTypes = recordSchema.options.map(({ shape }) => shape.type.value);
+    const bookedTypes = listRows('records').map((row) => row.type);
+
+    expect(difference(expectedTypes, bookedTypes)).toEqual([]);
+  });
+
+  it('books paid and unpaid guest orders', () => {
+    const guestOrders = listRows('orders').filter((row) => row.guest_code !== null);
+
+    expect(new Set(guestOrders.map((row) => row.is_unpaid_guest_order))).toEqual(new Set([true, false]));
+  });
 });
 
 it('fails and names the seed when deduplication is broken', { timeout: TIMEOUT_MS }, async () => {

@@ -4,6 +4,7 @@ import {
   createLineChange,
   createTableMove,
 } from '@wimpel/domain/orders/lineActions';
+import { isUnpaidGuestOrder } from '@wimpel/domain/orders/orderState';
 import { createReversal } from '@wimpel/domain/receipts/createReversal';
 import { sortBy } from 'es-toolkit';
 
@@ -20,7 +21,8 @@ function drawLine(device, random, predicate) {
 
 /** Sorted, because the sequence in which a node returns orders is not part of the seed. */
 function listOrders(device) {
-  return sortBy(device.view.orders, [({ order }) => order.id]);
+  const tableOrders = device.view.orders.filter((order) => !isUnpaidGuestOrder(order));
+  return sortBy(tableOrders, [({ order }) => order.id]);
 }
 
 /** Returns an action that commits the records that `buildRecords` returns for one unpaid line. */
