@@ -1,28 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { subscribe, unsubscribe } from 'node:diagnostics_channel';
 import { FESTIVAL_DEFAULTS } from '@wimpel/domain/festivals/festival';
 import { mapValues } from 'es-toolkit';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { createHttpClient } from '../support/httpClient';
+import { startServerWithRoutes } from '../support/startServerWithRoutes';
 import { createTestFestival } from '../support/testFestival';
-import { startTestServer } from '../support/testServer';
 import { createTestTeam } from '../support/testTeam';
 import { EXPECTED_CALLERS } from './routeTable';
 
-/** Fastify derives HEAD routes from GET routes, and the CORS plugin answers OPTIONS. */
-const DERIVED_METHODS = ['HEAD', 'OPTIONS'];
-
-const registeredRoutes = [];
+let routes;
 let server;
 let festivalId;
 let clientsByCaller;
-
-function recordRoutes({ fastify }) {
-  fastify.addHook('onRoute', ({ method, url }) => {
-    const methods = [method].flat().filter((name) => !DERIVED_METHODS.includes(name));
-    registeredRoutes.push(...methods.map((name) => `${name} ${url}`));
-  });
-}
 
 async function createClients(festival) {
   const team = await createTestTeam(server, festival);
@@ -52,9 +41,7 @@ async function hasAccess(client, route) {
 }
 
 beforeAll(async () => {
-  subscribe('fastify.initialization', recordRoutes);
-  server = await startTestServer();
-  unsubscribe('fastify.initialization', recordRoutes);
+  ({ server, routes } = await startServerWithRoutes());
 
   const festival = await createTestFestival(server, { modules: mapValues(FESTIVAL_DEFAULTS.modules, () => true) });
   festivalId = festival.festivalId;
@@ -64,7 +51,7 @@ beforeAll(async () => {
 afterAll(() => server.destroy());
 
 it('lists exactly the server’s routes in routeTable.ts', () => {
-  expect(Object.keys(EXPECTED_CALLERS).toSorted()).toEqual(registeredRoutes.toSorted());
+  expect(Object.keys(EXPECTED_CALLERS).toSorted()).toEqual(Object.keys(routes).toSorted());
 });
 
 it.each(Object.entries(EXPECTED_CALLERS))('%s admits only %j', async (route, expectedCallers) => {
