@@ -12,6 +12,12 @@ export const OPENAPI_PATH = path.join(__dirname, '../../docs/openapi.json');
 
 const COMPONENTS = {
   securitySchemes: { bearerToken: { type: 'http', scheme: 'bearer', bearerFormat: 'JWT' } },
+  responses: {
+    Error: {
+      description: 'An error. The HTML pages and the push statuses in api.md have other bodies.',
+      content: { 'application/json': { schema: { $ref: '#/components/schemas/ApiError' } } },
+    },
+  },
   schemas: {
     ApiError: {
       type: 'object',
@@ -23,6 +29,12 @@ const COMPONENTS = {
       },
     },
   },
+};
+
+/** No route declares a response schema, and the plugin's default would claim status 200 for all. */
+const RESPONSES = {
+  '2XX': { description: 'Success' },
+  default: { $ref: '#/components/responses/Error' },
 };
 
 function describeAccess(access) {
@@ -49,5 +61,6 @@ export async function buildOpenApi() {
   await app.ready();
   const document = app.swagger();
   await app.close();
+  for (const operation of Object.values(document.paths).flatMap(Object.values)) operation.responses = RESPONSES;
   return document;
 }
