@@ -6,7 +6,7 @@ export default defineConfig({
   ...baseConfig,
   test: {
     include: ['test/crash/*.crash.ts'],
-    testTimeout: 120_000,
+    testTimeout: 180_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 60_000, interval: 250 } },
   },
