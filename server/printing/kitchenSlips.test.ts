@@ -6,6 +6,7 @@ import { createCancellation, createLineChange, createTableMove } from '@wimpel/d
 import { expect } from 'vitest';
 import { createSeedLines } from '@/dev/demo/createSeedLines';
 import { getAs } from '@/test/support/cashActions';
+import { payGuestOrder } from '@/test/support/payGuestOrder';
 import { it, SAUSAGES, waitForSlips } from '@/test/support/printingTest';
 import { createTestFestival } from '@/test/support/testFestival';
 import { writeNodeRecords } from '../sync/writeNodeRecords';
@@ -91,7 +92,7 @@ it('prints a guest order that is paid after 20 minutes', async ({ server, festiv
   server.clock.advance(20 * MINUTE_MS);
   const cashier = await festival.startDevice('cashier');
 
-  await cashier.payTable(4);
+  await payGuestOrder(cashier, cashier.view.orders[0], { tableNo: 4, quantities: [2] });
   await cashier.sync();
 
   expect(await waitForSlips(festival, 'printed')).toMatchObject([{ userId: festival.userIds.cashier }]);
