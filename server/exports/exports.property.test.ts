@@ -5,7 +5,7 @@ import { seedTaxSettings } from '@/dev/demo/seedTaxSettings';
 import { Random } from '@/test/simulation/Random';
 import { DSFINVK_INVARIANTS } from '@/test/support/dsfinvkInvariants';
 import { bookNodeOrder, FISCAL_OPTIONS, signAllRecords } from '@/test/support/fiscalActions';
-import { bookRandomFestival } from '@/test/support/randomFestival';
+import { bookRandomFestival } from '@/test/support/bookRandomFestival';
 import { parseCents, readDatev, readDsfinvk } from '@/test/support/readExports';
 import { it } from '@/test/support/serverTest';
 import { createTestFestival } from '@/test/support/testFestival';

@@ -47,6 +47,7 @@ create table print_jobs (
   printer_id uuid not null,
   position bigserial,
   available_at timestamptz not null,
+  deferred_until timestamptz,
   lease_id uuid,
   failure_count integer not null default 0,
   may_have_printed boolean not null default false,

@@ -7,7 +7,7 @@ import { HttpError } from '../http/HttpError';
 import { getSetting } from '../settings/settingQueries';
 import { loadReceiptsWithReversals } from './receiptQueries';
 
-interface CompleteReceipt {
+export interface CompleteReceipt {
   layout: ReceiptLayout;
   /** While it is `signing`, the layout changes within `SIGNING_TIMEOUT_MS`. */
   signatureStatus: SignatureStatus;

@@ -4,8 +4,10 @@ import { describe, expect } from 'vitest';
 import { createOrderLineCsv } from '@/services/documents/createOrderLineCsv';
 import { createTableCsv } from '@/services/documents/csv';
 import { createRandomFestival } from '@/test/support/randomFestival';
+import { readDsfinvk } from '@/test/support/readExports';
 import { ENGLISH_WORDING, getReport } from '@/test/support/reportActions';
 import { it } from '@/test/support/serverTest';
+import { sumDsfinvkRevenue } from '@/test/support/sumDsfinvkRevenue';
 import { buildChapters, listCsvTables } from '@/utils/reports/buildChapters';
 
 function sumRevenueColumn({ content }) {
@@ -51,6 +53,7 @@ describe.each(range(1, 7))('random festival %i', (seed) => {
       categoryCsv: sumTable('Revenue per category'),
       hourCsv: sumTable('Revenue per hour'),
       orderLineCsv: sumRevenueColumn(await exportOrderLines(festival)),
+      dsfinvk: sumDsfinvkRevenue(await readDsfinvk(server, festival)),
     };
 
     expect(revenues).toEqual(mapValues(revenues, () => festival.expectedRevenueCents));

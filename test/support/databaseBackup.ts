@@ -3,7 +3,7 @@ import { Client, escapeIdentifier, escapeLiteral } from 'pg';
 const TABLE_NAMES_QUERY = `select tablename from pg_tables
   where schemaname = 'public' and tablename not like 'kysely%' and tablename <> 'socket_io_attachments'`;
 
-async function withClient(databaseUrl, run) {
+export async function withClient(databaseUrl, run) {
   const client = new Client(databaseUrl);
   await client.connect();
   try {

@@ -17,6 +17,13 @@ const NODE_LOCAL_TABLES = [
   'signing_states',
 ];
 
+const RUNNING_SUM_TABLES = ['report_totals', 'report_articles', 'report_waits'];
+
+/** A sum that returned to zero leaves a row only on a node that booked its parts in separate transactions. */
+function hasNonZeroSum(row) {
+  return Object.values(omit(row, ['seconds'])).some((value) => typeof value === 'number' && value !== 0);
+}
+
 /** An operation that reached both nodes directly has an arrival time on each. */
 function serializeRow(row) {
   return JSON.stringify(row, (key, value) => {
@@ -27,7 +34,10 @@ function serializeRow(row) {
 
 /** Returns the content that two nodes with one club must have in common, in a comparable form. */
 export function getReplicatedData(backup) {
-  const tables = pickBy(omit(backup, NODE_LOCAL_TABLES), (rows) => rows.length > 0);
+  const comparedTables = mapValues(omit(backup, NODE_LOCAL_TABLES), (rows, tableName) =>
+    RUNNING_SUM_TABLES.includes(tableName) ? rows.filter(hasNonZeroSum) : rows,
+  );
+  const tables = pickBy(comparedTables, (rows) => rows.length > 0);
   return mapValues(tables, (rows) => rows.map(serializeRow).sort());
 }
 

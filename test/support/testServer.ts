@@ -13,7 +13,7 @@ export async function createTestDatabase() {
 /** Starts the real server, with the fakes of `dev/`, on a free loopback port and a database of its own. */
 export async function startTestServer(overrides = {}) {
   const dependencies = {
-    ...createDevDependencies(await createTestDatabase()),
+    ...createDevDependencies(overrides.databaseUrl ?? (await createTestDatabase())),
     clock: createTestClock(),
     logLevel: 'error',
     ...overrides,
