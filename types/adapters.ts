@@ -50,6 +50,8 @@ export interface DatePickerProps {
   /** `yyyy-MM-dd` */
   value: string;
   minimumDate?: string;
+  /** The app's theme, which may differ from the system's. */
+  isDark: boolean;
   onChange: (value: string) => void;
   onClose: () => void;
 }

@@ -1,25 +1,53 @@
-import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type DateTimePickerEvent,
+} from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import type { DatePickerProps } from '@/types/adapters';
 
-/** A calendar below the field on iOS, and the system dialog on Android. */
-export function NativeDatePicker({ label, value, minimumDate, onChange, onClose }: DatePickerProps): ReactElement {
-  function handleChange(event: DateTimePickerEvent, date: Date | undefined): void {
-    onClose();
-    if (event.type === 'set' && date) onChange(format(date, 'yyyy-MM-dd'));
-  }
+interface PickerOptions {
+  mode: 'date';
+  value: Date;
+  minimumDate: Date | undefined;
+  onChange: (event: DateTimePickerEvent, date?: Date) => void;
+}
 
+function createPickerOptions({ value, minimumDate, onChange, onClose }: DatePickerProps): PickerOptions {
+  return {
+    mode: 'date',
+    value: parseISO(value),
+    minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
+    onChange(event, date) {
+      onClose();
+      if (event.type === 'set' && date) onChange(format(date, 'yyyy-MM-dd'));
+    },
+  };
+}
+
+function InlineCalendar(props: DatePickerProps): ReactElement {
   return (
     <DateTimePicker
-      accessibilityLabel={label}
-      mode="date"
-      display={Platform.OS === 'ios' ? 'inline' : 'default'}
-      value={parseISO(value)}
-      minimumDate={minimumDate ? parseISO(minimumDate) : undefined}
-      onChange={handleChange}
+      {...createPickerOptions(props)}
+      accessibilityLabel={props.label}
+      display="inline"
+      themeVariant={props.isDark ? 'dark' : 'light'}
     />
   );
 }
+
+/** Opens the dialog once. The library's component would reset the user's selection whenever the form renders. */
+function AndroidDateDialog(props: DatePickerProps): null {
+  const openDialog = useEffectEvent(() => DateTimePickerAndroid.open(createPickerOptions(props)));
+
+  useEffect(() => {
+    openDialog();
+    return () => void DateTimePickerAndroid.dismiss('date');
+  }, []);
+
+  return null;
+}
+
+export const NativeDatePicker = Platform.OS === 'ios' ? InlineCalendar : AndroidDateDialog;
