@@ -32,3 +32,13 @@ it('allows HTTP in the festival Wi-Fi on both platforms', () => {
 it('does not ask for the microphone on iOS', () => {
   expect(ios.infoPlist).not.toHaveProperty('NSMicrophoneUsageDescription');
 });
+
+it('removes the microphone permission that the audio library declares on Android', () => {
+  expect(android.manifest.manifest['uses-permission']).toContainEqual({
+    $: { 'android:name': 'android.permission.RECORD_AUDIO', 'tools:node': 'remove' },
+  });
+});
+
+it('needs no push entitlement on iOS', () => {
+  expect(ios.entitlements).not.toHaveProperty('aps-environment');
+});
