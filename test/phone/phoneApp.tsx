@@ -1,11 +1,15 @@
 import { userEvent } from '@testing-library/react-native';
 import { delay } from 'es-toolkit';
-import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { act, getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 import { AppBootstrap } from '@/components/shell/AppBootstrap';
 import { DOUBLE_TAP_INTERVAL_MS } from '@/components/ui/DoubleTapGuard';
 import { createAppLoader } from '@/contexts/AppContext';
 import { createFakeEntitlements } from '@/dev/fakes/createFakeEntitlements';
 import { createCoreAdapters } from '../support/TestDevice';
+
+// Babel compiles the screens here, so that it does not use up the first test's timeout.
+const routeContext = getMockContext('./app');
+for (const key of routeContext.keys()) routeContext(key);
 
 export function createPhoneAdapters(server) {
   const coreAdapters = createCoreAdapters(server);
@@ -34,9 +38,10 @@ export function createPhoneAdapters(server) {
 }
 
 /** Starts the app from what `adapters` have stored. */
-export function launchApp(adapters) {
+export function launchApp(adapters, initialUrl = '/') {
   const loadApp = createAppLoader(adapters);
   const rendered = renderRouter('./app', {
+    initialUrl,
     wrapper: ({ children }) => <AppBootstrap loadApp={loadApp}>{children}</AppBootstrap>,
   });
   // renderRouter turns on fake timers.
@@ -70,4 +75,10 @@ export async function signInAndOpenFestival({ email, password }) {
   await press('Sign in');
   await press(/Sommerfest/);
   await screen.findByText('Live');
+}
+
+/** Starts the app at `url`, signed in at the festival that `device` has pulled. */
+export function launchAppOnDevice(server, device, url) {
+  const { storage, secureStorage } = device.adapters;
+  return launchApp({ ...createPhoneAdapters(server), storage, secureStorage }, url);
 }
