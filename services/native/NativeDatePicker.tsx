@@ -4,7 +4,7 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import type { DatePickerProps } from '@/types/adapters';
 
@@ -40,12 +40,12 @@ function InlineCalendar(props: DatePickerProps): ReactElement {
 
 /** Opens the dialog once. The library's component would reset the user's selection whenever the form renders. */
 function AndroidDateDialog(props: DatePickerProps): null {
-  const openDialog = useEffectEvent(() => DateTimePickerAndroid.open(createPickerOptions(props)));
+  const [options] = useState(() => createPickerOptions(props));
 
   useEffect(() => {
-    openDialog();
+    DateTimePickerAndroid.open(options);
     return () => void DateTimePickerAndroid.dismiss('date');
-  }, []);
+  }, [options]);
 
   return null;
 }
