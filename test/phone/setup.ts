@@ -6,6 +6,8 @@ configure({ asyncUtilTimeout: 20_000 });
 const consoleError = jest.spyOn(console, 'error');
 
 beforeEach(() => {
+  // The app synchronizes on real timers, so updates outside act() are expected.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   consoleError.mockClear();
 });
 
