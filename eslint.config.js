@@ -18,6 +18,38 @@ const NO_LARGE_PACKAGES = {
   message: 'This package does not fit the size budget of the guest page.',
 };
 
+const HERMES_MESSAGE = 'Chromium and Node have this, but Hermes on a phone does not.';
+const MISSING_STATIC_MEMBERS = {
+  AbortSignal: ['abort', 'any', 'timeout'],
+  Array: ['fromAsync'],
+  Intl: ['DisplayNames', 'DurationFormat', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try', 'withResolvers'],
+};
+const MISSING_METHODS = ['toSorted', 'throwIfAborted', 'isSubsetOf', 'isSupersetOf', 'isDisjointFrom'];
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...['Buffer', 'crypto', 'DOMException', 'Iterator'].map((name) => ({ name, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...MISSING_METHODS.map((property) => ({ property, message: HERMES_MESSAGE })),
+    ...Object.entries(MISSING_STATIC_MEMBERS).flatMap(([object, properties]) =>
+      properties.map((property) => ({ object, property, message: HERMES_MESSAGE })),
+    ),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector:
+        'MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!="next"]',
+      message: 'Hermes has no iterator helpers. Spread the iterator into an array first.',
+    },
+  ],
+};
+
 /** Restricts the `@/` imports of `files` to `allowedPaths`. See docs/architecture.md. */
 function restrictImports(files, allowedPaths, otherPatterns, relativePattern = NO_RELATIVE_LAYER) {
   const layerPattern = {
@@ -62,6 +94,11 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
       'no-nested-ternary': 'error',
     },
+  },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: [...TEST_FILES, 'dev/**', 'guest/**', 'server/**'],
+    rules: HERMES_RULES,
   },
   // Vitest and Playwright read a fixture's dependencies from its first parameter, which may be `{}`.
   { files: TEST_FILES, rules: { 'no-empty-pattern': 'off' } },

@@ -1,5 +1,3 @@
-// Hermes lacks Intl.PluralRules, which i18next needs.
-import 'intl-pluralrules';
 import type { Language } from '@wimpel/domain/accounts/authSchemas';
 import { createInstance, type i18n } from 'i18next';
 import * as de from './de';

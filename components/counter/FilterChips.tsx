@@ -1,13 +1,13 @@
 import { isFilterEmpty } from '@wimpel/domain/serving/servingFilter';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/ui/Chip';
 import { ChipScroller } from '@/components/ui/ChipScroller';
 import { useServingFilter } from '@/hooks/counter/useServingFilter';
 import { useMenu } from '@/hooks/festival/useFestivalView';
 
-export function FilterChips(): ReactElement {
+export const FilterChips = memo(function FilterChips(): ReactElement {
   const { t } = useTranslation();
   const { categories } = useMenu();
   const { filter, toggleCategory, clearFilter } = useServingFilter();
@@ -33,4 +33,4 @@ export function FilterChips(): ReactElement {
       />
     </ChipScroller>
   );
-}
+});

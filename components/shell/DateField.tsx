@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useAppContext } from '@/contexts/AppContext';
-import { createStyles } from '@/contexts/ThemeContext';
+import { createStyles, useTheme } from '@/contexts/ThemeContext';
 import { useLanguage } from '@/hooks/useLanguage';
 
 interface DateFieldProps<Values extends FieldValues, Output> extends ControlProps<Values, Output> {
@@ -26,6 +26,7 @@ export function DateField<Values extends FieldValues, Output>({
   onSelect,
 }: DateFieldProps<Values, Output>): ReactElement {
   const styles = useStyles();
+  const { isDark } = useTheme();
   const { DatePicker } = useAppContext().adapters;
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
@@ -57,6 +58,7 @@ export function DateField<Values extends FieldValues, Output>({
           label={label}
           value={field.value}
           minimumDate={minimumDate}
+          isDark={isDark}
           onChange={selectDate}
           onClose={() => setIsOpen(false)}
         />
