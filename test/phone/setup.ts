@@ -3,6 +3,18 @@ import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 20_000 });
 
+const consoleError = jest.spyOn(console, 'error');
+
+beforeEach(() => {
+  // The app synchronizes on real timers, so updates outside act() are expected.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  consoleError.mockClear();
+});
+
+afterEach(() => {
+  expect(consoleError).not.toHaveBeenCalled();
+});
+
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 
