@@ -15,6 +15,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { useBillPayment } from '@/hooks/bill/useBillPayment';
 import { useTableLines } from '@/hooks/tables/useTableLines';
+import { useLayout } from '@/hooks/useLayout';
 import { BillDialogs, type BillDialog } from './BillDialogs';
 import { DueLines } from './DueLines';
 import { SettledLines } from './SettledLines';
@@ -24,6 +25,7 @@ const MAX_PAID_LINES = 30;
 
 export function BillScreen({ tableNo }: TableProps): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const lines = useTableLines(tableNo);
   const dueLines = lines.filter(isLineDue);
   const { selection, payment } = useBillPayment(tableNo, dueLines);
@@ -66,7 +68,7 @@ export function BillScreen({ tableNo }: TableProps): ReactElement {
 
   return (
     <FestivalScreen
-      title={t('bill.title', { tableNo })}
+      title={t(isNarrow ? 'common.table' : 'bill.title', { tableNo })}
       subtitle={openItemCount > 0 ? t('bill.itemsOpen', { count: openItemCount }) : t('tables.nothingOpen')}
       actions={actions}
     >

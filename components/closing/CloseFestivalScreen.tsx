@@ -1,5 +1,6 @@
 import { getFiscalMode } from '@wimpel/domain/fiscal/fiscalMode';
 import type { ClosingChecklist } from '@wimpel/domain/shifts/closingChecklist';
+import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OutageCauseSheet } from '@/components/fiscal/OutageCauseSheet';
@@ -55,6 +56,13 @@ function Checklist({ checklist }: { checklist: ClosingChecklist }): ReactElement
         footer={
           <>
             <ErrorNotice error={error} />
+            {isClosed && (
+              <Button
+                label={t('closing.openReports')}
+                trailingIcon="arrow-forward"
+                onPress={() => router.dismissTo('/reports')}
+              />
+            )}
             <DoubleTapGuard resetKey={button.label}>
               <Button isLoading={isPending} {...button} />
             </DoubleTapGuard>

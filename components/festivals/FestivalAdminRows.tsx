@@ -30,7 +30,7 @@ export function StatusAdminRow(): ReactElement {
       summary={t(`festivals.statusTitles.${status}`)}
       icon="flag"
       tone="red"
-      href="/admin/status"
+      href={status === 'active' ? '/admin/close' : '/admin/status'}
     />
   );
 }

@@ -20,7 +20,7 @@ function LogEntries({ outages, causes, hasMore }: OutageLog): ReactElement {
   const formatPeriod = (startedAt: string, endedAt: string | null): string =>
     endedAt
       ? uniq([formatMoment(startedAt), formatMoment(endedAt)]).join(' – ')
-      : t('fiscal.since', { time: formatMoment(startedAt) });
+      : t('cash.since', { time: formatMoment(startedAt) });
 
   if (outages.length === 0 && causes.length === 0) {
     return <EmptyState icon="shield-checkmark" tone="green" title={t('fiscal.empty.outages')} />;

@@ -25,8 +25,8 @@ function RegisterRow({ registerId, userId, firstUsedAt }: FiscalRegister): React
   const formatMoment = useFormatMoment();
   return (
     <ListRow
-      title={`${t('fiscal.register', { code: getRegisterCode(registerId) })} · ${getUserName(userId)}`}
-      subtitle={t('fiscal.since', { time: formatMoment(firstUsedAt) })}
+      title={`${t('cash.register', { code: getRegisterCode(registerId) })} · ${getUserName(userId)}`}
+      subtitle={t('cash.since', { time: formatMoment(firstUsedAt) })}
       leading={<IconCircle icon={userId ? 'phone-portrait' : 'qr-code'} tone="violet" />}
       footnote={
         <Text selectable variant="caption" weight="medium" maxScale={1.4} android_hyphenationFrequency="none">

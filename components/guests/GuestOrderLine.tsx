@@ -29,7 +29,7 @@ export function GuestOrderLine({ line, qty, onChange }: GuestOrderLineProps): Re
       title={line.name}
       titleColor={qty === 0 ? 'muted' : 'text'}
       subtitle={details.join(' · ')}
-      footnote={isSoldOut && <Badge tone="red" label={t('guests.soldOut')} />}
+      footnote={isSoldOut && <Badge tone="red" label={t('ordering.soldOut')} />}
       trailing={
         <Stepper name={line.name} value={qty} max={isSoldOut ? line.qty : LIMITS.quantity} onChange={onChange} />
       }

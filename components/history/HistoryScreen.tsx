@@ -7,12 +7,14 @@ import { FestivalScreen } from '@/components/shell/FestivalScreen';
 import { QueryBody } from '@/components/shell/QueryBody';
 import { EmptyCard } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 import { SectionListBody } from '@/components/ui/SectionListBody';
 import { SkeletonRows } from '@/components/ui/Skeleton';
 import { useFestivalContext } from '@/contexts/FestivalContext';
 import { usePermission } from '@/hooks/festival/useFestivalView';
 import { useGroupByBusinessDay } from '@/hooks/history/useGroupByBusinessDay';
 import { useHistory } from '@/hooks/history/useHistory';
+import { getErrorMessage } from '@/utils/getErrorMessage';
 import { HistoryFilters } from './HistoryFilters';
 import { HistoryRow } from './HistoryRow';
 
@@ -26,6 +28,14 @@ export function HistoryScreen(): ReactElement {
   const [correctedEntry, setCorrectedEntry] = useState<HistoryEntry | null>(null);
   const query = useHistory(seesEveryone ? filter : { ...filter, authorId: userId });
 
+  const deviceOnlyNotice = query.remoteError ? (
+    <RetryNotice
+      message={t('history.incomplete', { cause: getErrorMessage(query.remoteError, t) })}
+      onRetry={query.refetch}
+    />
+  ) : (
+    <Notice tone="blue" message={t('history.deviceOnly')} />
+  );
   const emptyCard = Object.values(filter).some(Boolean) ? (
     <EmptyCard
       icon="search"
@@ -49,9 +59,9 @@ export function HistoryScreen(): ReactElement {
             sections={groupByDay(entries, (entry) => entry.createdAt)}
             getKey={(entry) => entry.id}
             renderRow={(entry) => <HistoryRow isDetailed entry={entry} onCorrect={setCorrectedEntry} />}
-            header={query.isDeviceOnly && <Notice tone="blue" message={t('history.deviceOnly')} />}
-            listEnd={entries.length === 0 ? emptyCard : query.hasMore && <SkeletonRows rowCount={2} />}
-            onEndReached={query.hasMore ? query.loadMore : undefined}
+            header={query.isDeviceOnly && deviceOnlyNotice}
+            listEnd={entries.length === 0 ? emptyCard : query.loadMore && <SkeletonRows rowCount={2} />}
+            onEndReached={query.loadMore}
           />
         )}
       </QueryBody>

@@ -1,13 +1,10 @@
 import type { ConnectionReport } from '@wimpel/domain/nodes/nodes';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { ListCard } from '@/components/ui/Card';
-import { Gradient } from '@/components/ui/Gradient';
+import { FigureCard } from '@/components/ui/FigureCard';
 import { Column } from '@/components/ui/Layout';
 import { Notice } from '@/components/ui/Notice';
-import { Text } from '@/components/ui/Text';
-import { RADIUS, SPACING } from '@/constants/theme';
 import { useFestival } from '@/hooks/festival/useFestivalView';
 import { NodeRow } from './NodeRow';
 
@@ -19,17 +16,11 @@ export function ConnectionOverview({ report }: { report: ConnectionReport }): Re
 
   return (
     <Column gap="md">
-      <Gradient variant="primary" style={styles.modeCard}>
-        <Text variant="label" color="onPrimary">
-          {t('nodes.mode')}
-        </Text>
-        <Text variant="amountLarge" color="onPrimary">
-          {t(`festivals.modes.${mode}`)}
-        </Text>
-        <Text color="onPrimary" maxScale={1.5}>
-          {t(`festivals.modeDescriptions.${mode}`)}
-        </Text>
-      </Gradient>
+      <FigureCard
+        label={t('festivals.mode')}
+        value={t(`festivals.modes.${mode}`)}
+        caption={t(`festivals.modeDescriptions.${mode}`)}
+      />
       {unreachable && <Notice tone="amber" message={t(`nodes.outageHints.${unreachable.kind}`)} />}
       {mode !== 'hybrid' && mode !== plannedMode && (
         <Notice tone="blue" message={t('nodes.pairingNeeded', { mode: t(`festivals.modes.${plannedMode}`) })} />
@@ -42,7 +33,3 @@ export function ConnectionOverview({ report }: { report: ConnectionReport }): Re
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  modeCard: { gap: SPACING.xs, padding: SPACING.gutter, borderRadius: RADIUS.card },
-});

@@ -29,7 +29,7 @@ export function PairingPasswordSheet({ message, onSubmit, ...sheetProps }: Pairi
       <PasswordField
         control={form.control}
         name="password"
-        label={t('nodes.ownPassword')}
+        label={t('account.yourPassword')}
         autoComplete="current-password"
         enterKeyHint="go"
         onSubmitEditing={form.submit}

@@ -45,8 +45,14 @@ export function ArticleGrid({ tableNo, items, isClustered }: ArticleGridProps): 
       <Grid
         items={tiles}
         minColumnWidth={104}
-        renderItem={(tile) => (
-          <ArticleTile tableNo={tableNo} tile={tile} onPress={handlePress} onLongPress={openSheet} />
+        renderItem={(tile, columnCount) => (
+          <ArticleTile
+            tableNo={tableNo}
+            tile={tile}
+            isCompact={columnCount === 1}
+            onPress={handlePress}
+            onLongPress={openSheet}
+          />
         )}
       />
       {openTile && <VariantSheet tableNo={tableNo} tile={openTile} onClose={() => setOpenTileId(null)} />}

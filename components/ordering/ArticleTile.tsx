@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { getLongestWordLength } from '@/components/ui/useMinLabelWidth';
-import { BRAND, RADIUS, SPACING } from '@/constants/theme';
+import { BAR_MAX_SCALE, BRAND, RADIUS, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createStyles } from '@/contexts/ThemeContext';
 import { useCartCount } from '@/hooks/ordering/useCart';
 import { useLowPortionCount } from '@/hooks/stock/useStock';
@@ -18,17 +18,33 @@ import { PortionsBadge } from './PortionsBadge';
 
 /** A longer word fits the narrowest tile only in a smaller size. */
 const MAX_WORD_LENGTH = 10;
+const COMPACT_LABEL_MAX_SCALE = 1.6;
 
 interface ArticleTileProps {
   tableNo: number;
   tile: MenuTile;
+  /** One line without an icon, for a grid of a single column. */
+  isCompact: boolean;
   onPress: (tile: MenuTile) => void;
   onLongPress: (tile: MenuTile) => void;
+}
+
+function TileIndicator({ cartCount, isCluster }: { cartCount: number; isCluster: boolean }): ReactElement | null {
+  const styles = useStyles();
+  if (cartCount === 0) return isCluster ? <Icon name="layers-outline" size={20} color="muted" /> : null;
+  return (
+    <View style={styles.badge}>
+      <Text variant="strong" weight="bold" color="onPrimary" maxScale={1.4}>
+        {cartCount}
+      </Text>
+    </View>
+  );
 }
 
 export const ArticleTile = memo(function ArticleTile({
   tableNo,
   tile,
+  isCompact,
   onPress,
   onLongPress,
 }: ArticleTileProps): ReactElement {
@@ -51,6 +67,23 @@ export const ArticleTile = memo(function ArticleTile({
     return new Set(prices).size > 1 ? t('ordering.fromPrice', { amount }) : amount;
   }
 
+  const label = (
+    <Text
+      variant={getLongestWordLength(tile.label) > MAX_WORD_LENGTH ? 'caption' : 'strong'}
+      weight="semibold"
+      color={isSoldOut ? 'muted' : 'text'}
+      maxScale={isCompact ? COMPACT_LABEL_MAX_SCALE : undefined}
+    >
+      {tile.label}
+    </Text>
+  );
+  const price = (
+    <Text variant="caption" weight="medium" color="muted" maxScale={isCompact ? BAR_MAX_SCALE : undefined}>
+      {formatPrice()}
+    </Text>
+  );
+  const indicator = <TileIndicator cartCount={cartCount} isCluster={tile.isCluster} />;
+
   return (
     <Tile
       aria-label={compact([
@@ -63,44 +96,48 @@ export const ArticleTile = memo(function ArticleTile({
       isSelected={cartCount > 0}
       onPress={() => onPress(tile)}
       onLongPress={() => onLongPress(tile)}
-      style={[styles.tile, isSoldOut && styles.soldOut]}
+      style={[isCompact ? styles.compactTile : styles.tile, isSoldOut && styles.soldOut]}
     >
-      <Row align="flex-start" justify="space-between" gap="none">
-        {portionCount === null ? (
-          <FoodIcon icon={article.icon} tone={isSoldOut ? 'gray' : category.color} />
-        ) : (
-          <View style={styles.portions}>
-            <PortionsBadge portionCount={portionCount} />
+      {isCompact ? (
+        <>
+          <View style={styles.compactLabel}>{label}</View>
+          {price}
+          <View style={styles.compactIndicator}>{indicator}</View>
+        </>
+      ) : (
+        <>
+          <Row align="flex-start" justify="space-between" gap="none">
+            {portionCount === null ? (
+              <FoodIcon icon={article.icon} tone={isSoldOut ? 'gray' : category.color} />
+            ) : (
+              <View style={styles.portions}>
+                <PortionsBadge portionCount={portionCount} />
+              </View>
+            )}
+            {indicator}
+          </Row>
+          <View>
+            {label}
+            {price}
           </View>
-        )}
-        {cartCount > 0 ? (
-          <View style={styles.badge}>
-            <Text variant="strong" weight="bold" color="onPrimary" maxScale={1.4}>
-              {cartCount}
-            </Text>
-          </View>
-        ) : (
-          tile.isCluster && <Icon name="layers-outline" size={20} color="muted" />
-        )}
-      </Row>
-      <View>
-        <Text
-          variant={getLongestWordLength(tile.label) > MAX_WORD_LENGTH ? 'caption' : 'strong'}
-          weight="semibold"
-          color={isSoldOut ? 'muted' : 'text'}
-        >
-          {tile.label}
-        </Text>
-        <Text variant="caption" weight="medium" color="muted">
-          {formatPrice()}
-        </Text>
-      </View>
+        </>
+      )}
     </Tile>
   );
 });
 
 const useStyles = createStyles((colors) => ({
   tile: { minHeight: 108, justifyContent: 'space-between', gap: SPACING.sm },
+  compactTile: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  compactLabel: { flex: 1 },
+  // Keeps its width while empty, so that a tap does not wrap the label.
+  compactIndicator: { minWidth: 28, alignItems: 'center' },
   soldOut: { borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: colors.page, boxShadow: [] },
   // As tall as the icon that it replaces, so that the grid does not move when stock runs low.
   portions: { flexShrink: 1, minHeight: 40, paddingTop: 2 },

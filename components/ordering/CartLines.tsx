@@ -4,6 +4,7 @@ import { addUnit, getLineKey, removeUnit } from '@wimpel/domain/orders/cart';
 import type { DraftLine } from '@wimpel/domain/orders/createOrder';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '@/components/ui/Badge';
 import { DividedList } from '@/components/ui/Card';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { IconButton } from '@/components/ui/IconButton';
@@ -11,6 +12,7 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { Stepper } from '@/components/ui/Stepper';
+import { useMenu } from '@/hooks/festival/useFestivalView';
 import { useCart, useUpdateCart } from '@/hooks/ordering/useCart';
 import { useFormatMoney } from '@/hooks/useLanguage';
 import { describeLineOptions } from '@/utils/describeLineOptions';
@@ -24,6 +26,7 @@ export function CartLines({ tableNo, onEdit }: CartLinesProps): ReactElement {
   const { t } = useTranslation();
   const formatMoney = useFormatMoney();
   const { lines } = useCart(tableNo);
+  const { itemsById } = useMenu();
   const updateCart = useUpdateCart(tableNo);
 
   function changeQuantity(line: DraftLine, qty: number): void {
@@ -43,6 +46,7 @@ export function CartLines({ tableNo, onEdit }: CartLinesProps): ReactElement {
             key={getLineKey(line)}
             title={line.name}
             subtitle={[formatMoney(calculateLineTotal(line, line.qty)), ...describeLineOptions(line, t)].join(' · ')}
+            footnote={itemsById[line.articleId]?.isSoldOut && <Badge tone="red" label={t('ordering.soldOut')} />}
             trailing={
               <Row gap="none">
                 <IconButton

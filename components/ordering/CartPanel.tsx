@@ -1,4 +1,5 @@
 import type { DraftLine } from '@wimpel/domain/orders/createOrder';
+import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -24,24 +25,25 @@ import { SendButtons } from './SendButtons';
 export function CartPanel({ tableNo }: TableProps): ReactElement {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  const { units, totalCents } = useCart(tableNo);
+  const { units, totalCents, soldOutCount } = useCart(tableNo);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [edit, setEdit] = useState<{ line: DraftLine; initialQty: number } | null>(null);
   const total = useFormatMoney()(totalCents);
   const itemCount = t('common.itemCount', { count: units.length });
+  const soldOutWarning = soldOutCount > 0 ? t('menu.soldOutCount', { total: soldOutCount }) : null;
   const cartLines = <CartLines tableNo={tableNo} onEdit={(line) => setEdit({ line, initialQty: line.qty })} />;
 
   const bar = (
     <BottomBar>
       <LastUnitRow tableNo={tableNo} onEdit={(line) => setEdit({ line, initialQty: 1 })} />
       <Touchable
-        aria-label={`${t('ordering.cart')}, ${itemCount}, ${total}`}
+        aria-label={compact([t('ordering.cart'), itemCount, total, soldOutWarning]).join(', ')}
         hitSlop={SPACING.xs}
         onPress={() => setIsSheetOpen(true)}
       >
         <Row style={styles.summary}>
-          <Text variant="heading" maxScale={BAR_MAX_SCALE}>
-            {itemCount}
+          <Text variant="heading" color={soldOutWarning ? 'red' : 'text'} maxScale={BAR_MAX_SCALE}>
+            {soldOutWarning ?? itemCount}
           </Text>
           <Icon name="chevron-up" size={18} color="muted" />
           <Text variant="amount" align="right" maxScale={1.1} style={styles.total}>

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { BAR_MAX_SCALE, SPACING } from '@/constants/theme';
 import { useMenu } from '@/hooks/festival/useFestivalView';
 import { useCart, useUpdateCart } from '@/hooks/ordering/useCart';
+import { AllergensChip } from './AllergensChip';
 
 interface LastUnitRowProps {
   tableNo: number;
@@ -58,6 +59,7 @@ export function LastUnitRow({ tableNo, onEdit }: LastUnitRowProps): ReactElement
           />
         ))}
         {line && <Chip icon="create-outline" label={t('ordering.note')} onPress={() => onEdit(line)} />}
+        {item && <AllergensChip item={item} />}
       </ChipScroller>
     </View>
   );

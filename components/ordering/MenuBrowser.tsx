@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { ChipScroller } from '@/components/ui/ChipScroller';
-import { Column } from '@/components/ui/Layout';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Layout';
 import { SearchField } from '@/components/ui/SearchField';
 import { SPACING } from '@/constants/theme';
 import { useMenu } from '@/hooks/festival/useFestivalView';
@@ -37,24 +38,37 @@ export function MenuBrowser({ tableNo, query, onQueryChange }: MenuBrowserProps)
   return (
     <Column fills gap="none" style={styles.browser}>
       {query === null ? (
-        <ChipScroller>
-          <Chip
-            role="radio"
-            label={t('common.all')}
-            isSelected={categoryId === null}
-            onPress={() => setCategoryId(null)}
-          />
-          {categories.map(({ id, name }) => (
-            <Chip key={id} role="radio" label={name} isSelected={categoryId === id} onPress={() => setCategoryId(id)} />
-          ))}
+        <Row gap="none">
+          <Column fills>
+            <ChipScroller>
+              <Chip
+                role="radio"
+                label={t('common.all')}
+                isSelected={categoryId === null}
+                onPress={() => setCategoryId(null)}
+              />
+              {categories.map(({ id, name }) => (
+                <Chip
+                  key={id}
+                  role="radio"
+                  label={name}
+                  isSelected={categoryId === id}
+                  onPress={() => setCategoryId(id)}
+                />
+              ))}
+            </ChipScroller>
+          </Column>
           {menu.clusters.length > 0 && (
-            <Chip
-              icon={isMenuClustered ? 'grid-outline' : 'layers-outline'}
-              label={t(isMenuClustered ? 'ordering.showGrid' : 'ordering.showClusters')}
-              onPress={() => setPreferences({ isMenuClustered: !isMenuClustered })}
-            />
+            <View style={styles.clusterSwitch}>
+              <IconButton
+                icon={isMenuClustered ? 'grid-outline' : 'layers-outline'}
+                tone="blue"
+                label={t(isMenuClustered ? 'ordering.showGrid' : 'ordering.showClusters')}
+                onPress={() => setPreferences({ isMenuClustered: !isMenuClustered })}
+              />
+            </View>
           )}
-        </ChipScroller>
+        </Row>
       ) : (
         <View style={styles.search}>
           <SearchField autoFocus label={t('ordering.search')} value={query} onChange={onQueryChange} />
@@ -72,5 +86,6 @@ export function MenuBrowser({ tableNo, query, onQueryChange }: MenuBrowserProps)
 
 const styles = StyleSheet.create({
   browser: { paddingTop: SPACING.sm },
+  clusterSwitch: { paddingLeft: SPACING.xs, paddingRight: SPACING.md },
   search: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xs },
 });

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/Layout';
-import { Notice } from '@/components/ui/Notice';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 import { Skeleton, SkeletonBlock } from '@/components/ui/Skeleton';
 import type { Offers } from '@/hooks/plans/useOffers';
 import type { PlanActions } from '@/hooks/plans/usePlanActions';
@@ -21,14 +19,7 @@ interface OfferListProps {
 export function OfferList({ offers, actions }: OfferListProps): ReactElement {
   const { t } = useTranslation();
 
-  if (offers.error) {
-    return (
-      <Card>
-        <Notice tone="amber" message={getErrorMessage(offers.error, t)} />
-        <Button variant="secondary" label={t('common.retry')} onPress={offers.reloadPrices} />
-      </Card>
-    );
-  }
+  if (offers.error) return <RetryNotice message={getErrorMessage(offers.error, t)} onRetry={offers.reloadPrices} />;
   if (!offers.selected) {
     return (
       <Skeleton>

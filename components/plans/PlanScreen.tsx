@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FestivalScreen } from '@/components/shell/FestivalScreen';
 import { goBack } from '@/components/shell/goBack';
-import { QueueBanner } from '@/components/sync/QueueBanner';
+import { useQueueBanner } from '@/components/sync/useQueueBanner';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Notice, type NoticeTone } from '@/components/ui/Notice';
@@ -53,6 +54,7 @@ function PlanFooter({ offers, actions }: { offers: Offers; actions: PlanActions 
 
 export function PlanScreen(): ReactElement {
   const { t } = useTranslation();
+  const queueBanner = useQueueBanner();
   const { name } = useFestival();
   const { unlock } = usePlanStatus();
   const offers = useOffers();
@@ -60,7 +62,7 @@ export function PlanScreen(): ReactElement {
   const hasFooter = Boolean(offers.selected ?? actions.outcome ?? actions.error);
 
   return (
-    <FestivalScreen title={t('plans.title')} subtitle={name} banner={<QueueBanner />}>
+    <FestivalScreen title={t('plans.title')} subtitle={name} banner={queueBanner && <Banner {...queueBanner} />}>
       <ScrollBody footer={hasFooter && <PlanFooter offers={offers} actions={actions} />}>
         <CurrentPlanCard />
         <OwnedPlans actions={actions} />

@@ -6,11 +6,13 @@ import { LinkRow } from '@/components/shell/LinkRow';
 import { Button } from '@/components/ui/Button';
 import { Card, ListCard } from '@/components/ui/Card';
 import { EmptyCard } from '@/components/ui/EmptyState';
-import { ErrorNotice } from '@/components/ui/ErrorNotice';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Section } from '@/components/ui/Section';
+import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
 import { useFestival } from '@/hooks/festival/useFestivalView';
 import { usePrinters, usePrintingOverview } from '@/hooks/printing/usePrinters';
+import { getErrorMessage } from '@/utils/getErrorMessage';
 import { FailedSlipCard } from './FailedSlipCard';
 import { PrinterRow } from './PrinterRow';
 import { PrinterSheet } from './PrinterSheet';
@@ -29,7 +31,12 @@ export function PrinterListScreen(): ReactElement {
       <ScrollBody
         footer={<Button icon="add" label={t('printing.add')} onPress={() => router.navigate('/admin/printers/new')} />}
       >
-        <ErrorNotice error={overview.error} />
+        {overview.error && (
+          <RetryNotice
+            message={t('printing.statesUnknown', { cause: getErrorMessage(overview.error, t) })}
+            onRetry={overview.refetch}
+          />
+        )}
         {printers.length === 0 ? (
           <EmptyCard icon="print" title={t('printing.emptyTitle')} message={t('printing.emptyMessage')} />
         ) : (
@@ -58,6 +65,11 @@ export function PrinterListScreen(): ReactElement {
             href="/admin/printers/slips"
           />
         </ListCard>
+        {overview.isPending && (
+          <Skeleton>
+            <SkeletonRows rowCount={1} />
+          </Skeleton>
+        )}
         {failedSlips.length > 0 && (
           <Section title={t('printing.failureCount', { count: failedSlips.length })}>
             {failedSlips.map((slip) => (

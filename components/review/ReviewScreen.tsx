@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { FestivalScreen } from '@/components/shell/FestivalScreen';
 import { QueryBody } from '@/components/shell/QueryBody';
+import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -15,7 +16,7 @@ import { SectionListBody } from '@/components/ui/SectionListBody';
 import { Text } from '@/components/ui/Text';
 import { SPACING } from '@/constants/theme';
 import { useFormatMoment } from '@/hooks/cash/useFormatMoment';
-import { useFestival } from '@/hooks/festival/useFestivalView';
+import { useFestival, usePermission } from '@/hooks/festival/useFestivalView';
 import { useGetUserName } from '@/hooks/festival/useGetUserName';
 import { useReviewItems } from '@/hooks/review/useReviewItems';
 import { useFormatMoney } from '@/hooks/useLanguage';
@@ -26,6 +27,8 @@ function ReviewEntry({ item, onReviewed }: { item: ReviewItem; onReviewed: () =>
   const formatMoment = useFormatMoment();
   const getUserName = useGetUserName();
   const { icon, tone, title, message, remedy } = describeReviewItem(item, t, useFormatMoney());
+  const isAdmin = usePermission('administer');
+  const reviewedButton = { label: t('review.markReviewed'), onPress: onReviewed };
 
   return (
     <Column style={styles.entry}>
@@ -35,10 +38,14 @@ function ReviewEntry({ item, onReviewed }: { item: ReviewItem; onReviewed: () =>
         leading={<IconCircle icon={icon} tone={tone} />}
       />
       <Text style={styles.message}>{message}</Text>
-      <ButtonRow
-        secondary={{ label: t('review.markReviewed'), onPress: onReviewed }}
-        primary={{ label: remedy.label, onPress: () => router.navigate(remedy.href) }}
-      />
+      {remedy.isAdminOnly && !isAdmin ? (
+        <Button variant="secondary" {...reviewedButton} />
+      ) : (
+        <ButtonRow
+          secondary={reviewedButton}
+          primary={{ label: remedy.label, onPress: () => router.navigate(remedy.href) }}
+        />
+      )}
     </Column>
   );
 }

@@ -12,7 +12,7 @@ interface ReviewDescription {
   title: string;
   /** What happened and what to do about it. */
   message: string;
-  remedy: { label: string; href: Href };
+  remedy: { label: string; href: Href; isAdminOnly?: boolean };
 }
 
 export function describeReviewItem(
@@ -67,7 +67,7 @@ export function describeReviewItem(
         tone: 'amber',
         title: t('review.oversoldStock.title', { name: item.name }),
         message: t('review.oversoldStock.message'),
-        remedy: { label: t('review.openStock'), href: `/admin/stock/${item.ingredientId}` },
+        remedy: { label: t('review.openStock'), href: `/admin/stock/${item.ingredientId}`, isAdminOnly: true },
       };
     case 'flaggedOperations':
       return {

@@ -1,15 +1,19 @@
+import { compact } from 'es-toolkit';
 import type { ReactElement } from 'react';
-import { PlanBanner } from '@/components/plans/PlanBanner';
-import { SlipFailureBanner } from '@/components/printing/SlipFailureBanner';
-import { QueueBanner } from '@/components/sync/QueueBanner';
+import { usePlanBanner } from '@/components/plans/usePlanBanner';
+import { useSlipFailureBanner } from '@/components/printing/useSlipFailureBanner';
+import { useQueueBanner } from '@/components/sync/useQueueBanner';
+import { BannerStack } from '@/components/ui/BannerStack';
 
 /** Everything that must reach the user on whichever screen is open. */
 export function FestivalBanners(): ReactElement {
+  const slipFailureBanner = useSlipFailureBanner();
+  const queueBanner = useQueueBanner();
+  const plan = usePlanBanner();
   return (
     <>
-      <SlipFailureBanner />
-      <QueueBanner />
-      <PlanBanner />
+      <BannerStack banners={compact([slipFailureBanner, queueBanner, plan?.banner])} />
+      {plan?.sheet}
     </>
   );
 }

@@ -7,10 +7,9 @@ import { FestivalScreen } from '@/components/shell/FestivalScreen';
 import { goBack } from '@/components/shell/goBack';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
-import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 import { SectionListBody } from '@/components/ui/SectionListBody';
 import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
 import { useFestivalView } from '@/hooks/festival/useFestivalView';
@@ -44,10 +43,7 @@ function IngredientDetails({ ingredient }: { ingredient: Ingredient }): ReactEle
     { label: t('stock.deleteIngredient'), icon: 'trash', tone: 'red', onPress: () => setSheet('delete') },
   ];
   const listEnd = error ? (
-    <>
-      <Notice tone="amber" message={t('stock.historyFailed', { cause: getErrorMessage(error, t) })} />
-      <Button variant="plain" icon="refresh" label={t('common.retry')} onPress={retry} />
-    </>
+    <RetryNotice message={t('history.incomplete', { cause: getErrorMessage(error, t) })} onRetry={retry} />
   ) : (
     isLoading && (
       <Skeleton>

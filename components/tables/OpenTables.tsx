@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ListCard } from '@/components/ui/Card';
@@ -16,15 +16,22 @@ import { OpenTableCard } from './OpenTableCard';
 interface OpenTablesProps {
   selectedTableNo: number;
   onSelect: (tableNo: number) => void;
+  showsAll: boolean;
+  onShowsAllChange: (showsAll: boolean) => void;
   /** Scrolls above the tables. */
   leadingContent?: ReactElement;
 }
 
-export function OpenTables({ selectedTableNo, onSelect, leadingContent }: OpenTablesProps): ReactElement {
+export function OpenTables({
+  selectedTableNo,
+  onSelect,
+  showsAll,
+  onShowsAllChange,
+  leadingContent,
+}: OpenTablesProps): ReactElement {
   const { t } = useTranslation();
   const nowMs = useNow();
   const allTables = useOpenTables();
-  const [showsAll, setShowsAll] = useState(false);
   const myTables = allTables.filter((table) => table.isMine);
   const tables = showsAll ? allTables : myTables;
 
@@ -34,13 +41,13 @@ export function OpenTables({ selectedTableNo, onSelect, leadingContent }: OpenTa
         role="radio"
         label={t('tables.mine', { total: myTables.length })}
         isSelected={!showsAll}
-        onPress={() => setShowsAll(false)}
+        onPress={() => onShowsAllChange(false)}
       />
       <Chip
         role="radio"
         label={t('tables.all', { total: allTables.length })}
         isSelected={showsAll}
-        onPress={() => setShowsAll(true)}
+        onPress={() => onShowsAllChange(true)}
       />
     </Row>
   );

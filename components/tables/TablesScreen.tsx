@@ -24,9 +24,11 @@ function TableEntry(): ReactElement {
   const styles = useStyles();
   const { isWide, isShort, isTablet } = useLayout();
   const [tableNo, setTableNo] = useState(0);
+  const [showsAll, setShowsAll] = useState(false);
   useFocusEffect(useCallback(() => setTableNo(0), []));
 
-  const openTables = <OpenTables selectedTableNo={tableNo} onSelect={setTableNo} />;
+  const openTablesProps = { selectedTableNo: tableNo, onSelect: setTableNo, showsAll, onShowsAllChange: setShowsAll };
+  const openTables = <OpenTables {...openTablesProps} />;
   const display = <TableDisplay tableNo={tableNo} />;
   const numberPad = <TableNumberPad onChange={setTableNo} keyHeight={isShort && !isTablet ? undefined : 56} />;
   const actions = <TableActions tableNo={tableNo} />;
@@ -65,8 +67,7 @@ function TableEntry(): ReactElement {
     return (
       <>
         <OpenTables
-          selectedTableNo={tableNo}
-          onSelect={setTableNo}
+          {...openTablesProps}
           leadingContent={
             <Column style={styles.scrollingEntry}>
               {display}

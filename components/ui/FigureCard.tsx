@@ -12,11 +12,12 @@ interface Figure {
 
 interface FigureCardProps extends Figure {
   variant?: keyof typeof GRADIENTS;
-  details: Figure[];
+  caption?: string;
+  details?: Figure[];
 }
 
-/** A screen's main figure, with smaller ones below it. */
-export function FigureCard({ label, value, variant = 'primary', details }: FigureCardProps): ReactElement {
+/** A screen's main figure, with a caption or smaller figures below it. */
+export function FigureCard({ label, value, variant = 'primary', caption, details }: FigureCardProps): ReactElement {
   return (
     <Gradient variant={variant} style={styles.card}>
       <Column accessible gap="none">
@@ -26,19 +27,26 @@ export function FigureCard({ label, value, variant = 'primary', details }: Figur
         <Text variant="amountLarge" color="onPrimary">
           {value}
         </Text>
+        {caption ? (
+          <Text color="onPrimary" maxScale={1.5}>
+            {caption}
+          </Text>
+        ) : null}
       </Column>
-      <Row wraps align="flex-start" style={styles.details}>
-        {details.map((detail) => (
-          <Column key={detail.label} accessible gap="none" style={styles.detail}>
-            <Text variant="heading" weight="bold" color="onPrimary" maxScale={1.5}>
-              {detail.value}
-            </Text>
-            <Text variant="caption" color="onPrimary" maxScale={1.5}>
-              {detail.label}
-            </Text>
-          </Column>
-        ))}
-      </Row>
+      {details && (
+        <Row wraps align="flex-start" style={styles.details}>
+          {details.map((detail) => (
+            <Column key={detail.label} accessible gap="none" style={styles.detail}>
+              <Text variant="heading" weight="bold" color="onPrimary" maxScale={1.5}>
+                {detail.value}
+              </Text>
+              <Text variant="caption" color="onPrimary" maxScale={1.5}>
+                {detail.label}
+              </Text>
+            </Column>
+          ))}
+        </Row>
+      )}
     </Gradient>
   );
 }

@@ -12,7 +12,7 @@ interface GridProps<Item> {
   /** At 100% text size. Larger text gives fewer columns. */
   minColumnWidth: number;
   gap?: 'sm' | 'md';
-  renderItem: (item: Item) => ReactElement;
+  renderItem: (item: Item, columnCount: number) => ReactElement;
   header?: ReactElement;
 }
 
@@ -43,7 +43,7 @@ export function Grid<Item>({ items, minColumnWidth, gap = 'sm', renderItem, head
               const item = rowItems[columnIndex];
               return (
                 <Column key={columnIndex} fills>
-                  {item !== undefined && renderItem(item)}
+                  {item !== undefined && renderItem(item, columnCount)}
                 </Column>
               );
             })}

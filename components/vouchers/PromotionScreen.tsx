@@ -3,16 +3,13 @@ import { isCodeUsed } from '@wimpel/domain/vouchers/voucherUses';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { FestivalScreen } from '@/components/shell/FestivalScreen';
 import { Badge } from '@/components/ui/Badge';
 import { ButtonRow } from '@/components/ui/ButtonRow';
-import { Gradient } from '@/components/ui/Gradient';
+import { FigureCard } from '@/components/ui/FigureCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { SectionListBody } from '@/components/ui/SectionListBody';
-import { Text } from '@/components/ui/Text';
-import { RADIUS } from '@/constants/theme';
 import { useLanguage } from '@/hooks/useLanguage';
 import { useShareVouchers, type PromotionSummary } from '@/hooks/vouchers/usePromotions';
 
@@ -25,15 +22,11 @@ export function PromotionScreen(summary: PromotionSummary): ReactElement {
   const header = (
     <>
       {!promotion.isActive && <Notice tone="amber" message={t('errors.voucherInactive')} />}
-      <Gradient variant="primary" style={styles.card}>
-        <Text color="onPrimary">{t(`vouchers.valueCaptions.${promotion.kind}`)}</Text>
-        <Text variant="display" color="onPrimary">
-          {formatPromotionValue(promotion, language)}
-        </Text>
-        <Text variant="strong" color="onPrimary">
-          {usageText}
-        </Text>
-      </Gradient>
+      <FigureCard
+        label={t(`vouchers.valueCaptions.${promotion.kind}`)}
+        value={formatPromotionValue(promotion, language)}
+        caption={usageText}
+      />
     </>
   );
 
@@ -75,7 +68,3 @@ export function PromotionScreen(summary: PromotionSummary): ReactElement {
     </FestivalScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { padding: 20, borderRadius: RADIUS.sheet },
-});

@@ -29,7 +29,7 @@ export const de: GuestTexts = {
   toPay: 'An der Kasse zu zahlen',
   orderCode: 'Dein Bestellcode',
   orderQrCode: 'QR-Code deiner Bestellung',
-  showReceipt: 'Beleg ansehen',
+  showReceipt: 'Beleg anzeigen',
   newOrder: 'Neue Bestellung',
   outdated: 'Keine Verbindung. Die Seite aktualisiert sich, sobald sie wieder da ist.',
   steps: ['Bestellt', 'Bezahlt', 'Ausgegeben'],

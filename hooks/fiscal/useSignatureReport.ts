@@ -17,10 +17,10 @@ import {
   fetchSignatureSummary,
   recordOutageCause,
 } from '@/services/api/fiscalApi';
+import { getNextPageLoader, type NextPageLoader } from '@/utils/getNextPageLoader';
 
 interface AffectedReceiptsState extends CombinedQuery<AffectedReceipt[]> {
-  /** Undefined on the last page. */
-  loadMore: (() => void) | undefined;
+  loadMore: NextPageLoader;
 }
 
 export function useSignatureSummary(): UseQueryResult<SignatureSummary> {
@@ -37,7 +37,7 @@ export function useAffectedReceipts(
   receiptCount: number,
 ): AffectedReceiptsState {
   const { api, festivalId } = useFestivalContext();
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: [festivalId, 'affectedReceipts', status, receiptCount],
     queryFn: ({ pageParam }) => fetchAffectedReceipts(api, { status, beforeId: pageParam }),
     initialPageParam: undefined as string | undefined,
@@ -47,10 +47,10 @@ export function useAffectedReceipts(
     gcTime: 0,
   });
   return {
-    data: data?.pages.flatMap((page) => page.receipts),
-    error,
-    refetch,
-    loadMore: hasNextPage ? () => void fetchNextPage() : undefined,
+    data: query.data?.pages.flatMap((page) => page.receipts),
+    error: query.error,
+    refetch: query.refetch,
+    loadMore: getNextPageLoader(query),
   };
 }
 

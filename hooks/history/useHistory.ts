@@ -12,14 +12,16 @@ import { useOwnLogQuery, useRefetchAfterUpload, type CombinedQuery } from '@/hoo
 import { useFestivalView } from '@/hooks/festival/useFestivalView';
 import { fetchHistoryPage } from '@/services/api/cashApi';
 import { readOwnHistory } from '@/services/history/ownHistory';
+import { getNextPageLoader, type NextPageLoader } from '@/utils/getNextPageLoader';
 
 const RECENT_ENTRY_COUNT = 5;
 
 interface HistoryState extends CombinedQuery<HistoryEntry[]> {
   /** No node answers, so the list holds only what this device wrote. */
   isDeviceOnly: boolean;
-  hasMore: boolean;
-  loadMore: () => void;
+  /** Why the festival's history is missing although the device is online. */
+  remoteError: Error | null;
+  loadMore: NextPageLoader;
 }
 
 /** Pages through the festival's history, or through the device's own while there is no connection. */
@@ -47,17 +49,24 @@ export function useHistory(filter: HistoryFilter): HistoryState {
   );
 
   if (isDeviceOnly) {
-    const { data, error, refetch } = own;
+    const { data, error } = own;
     const loadMore = (): void => setOwnLimit((data?.entries.length ?? 0) + HISTORY_PAGE_SIZE);
-    return { data: data?.entries, error, refetch, isDeviceOnly, hasMore: data?.hasMore ?? false, loadMore };
+    return {
+      data: data?.entries,
+      error,
+      refetch: isOnline ? remote.refetch : own.refetch,
+      isDeviceOnly,
+      remoteError: isOnline ? remote.error : null,
+      loadMore: data?.hasMore ? loadMore : undefined,
+    };
   }
   return {
     data: remote.data?.pages.flatMap((page) => page.entries),
     error: null,
     refetch: remote.refetch,
     isDeviceOnly,
-    hasMore: remote.hasNextPage,
-    loadMore: () => void remote.fetchNextPage(),
+    remoteError: null,
+    loadMore: getNextPageLoader(remote),
   };
 }
 

@@ -14,12 +14,20 @@ interface CartSummary {
   units: Cart;
   lines: DraftLine[];
   totalCents: number;
+  /** The units whose article sold out after they were added. */
+  soldOutCount: number;
 }
 
 export function useCart(tableNo: number): CartSummary {
   const units = useStore(useFestivalContext().cartStore, (state) => getCartUnits(state, tableNo));
-  const lines = createDraftLines(units, useMenu());
-  return { units, lines, totalCents: sumBy(lines, (line) => calculateLineTotal(line, line.qty)) };
+  const menu = useMenu();
+  const lines = createDraftLines(units, menu);
+  return {
+    units,
+    lines,
+    totalCents: sumBy(lines, (line) => calculateLineTotal(line, line.qty)),
+    soldOutCount: units.filter((unit) => menu.itemsById[unit.articleId]?.isSoldOut).length,
+  };
 }
 
 /** Renders again only when the count of `articleIds` changes. */

@@ -6,6 +6,7 @@ import { orderBy } from 'es-toolkit';
 import { useAppContext } from '@/contexts/AppContext';
 import { useRefetchAfterUpload } from '@/hooks/cash/cashQueries';
 import type { ApiClient } from '@/services/api/ApiClient';
+import { fetchFestivalSignatures, type FestivalSignatures } from '@/services/api/fetchFestivalSignatures';
 import { fetchCostYears, fetchOverview, fetchReport } from '@/services/api/reportsApi';
 
 const KEY_PREFIX = 'reports';
@@ -48,4 +49,10 @@ export function useOverviewQuery(scope: ReportScope | null): UseQueryResult<Over
 
 export function useCostYearsQuery(): UseQueryResult<CostYear[]> {
   return usePersistedQuery(['costYears'], fetchCostYears);
+}
+
+export function useSignaturesQuery(festivalIds: string[]): UseQueryResult<FestivalSignatures[]> {
+  return usePersistedQuery(['signatures', festivalIds], (api) =>
+    Promise.all(festivalIds.map((festivalId) => fetchFestivalSignatures(api, festivalId))),
+  );
 }

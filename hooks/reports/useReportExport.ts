@@ -22,7 +22,14 @@ export interface ReportExport {
   exportedLineCount: number | null;
 }
 
-export function useReportExport({ scope, festival, getScopeName, comparison, costYearsQuery }: Reports): ReportExport {
+export function useReportExport({
+  scope,
+  festival,
+  getScopeName,
+  comparison,
+  costYearsQuery,
+  signatures,
+}: Reports): ReportExport {
   const { adapters, client } = useAppContext();
   const club = useClub();
   const wording = useReportWording();
@@ -30,7 +37,7 @@ export function useReportExport({ scope, festival, getScopeName, comparison, cos
   const scopeName = getScopeName(scope);
 
   function getChapters(report: Report): Chapter[] {
-    return buildChapters({ report, comparison, costYears: costYearsQuery.data ?? [] }, wording);
+    return buildChapters({ report, comparison, costYears: costYearsQuery.data ?? [], signatures }, wording);
   }
 
   function describeDates(): string | undefined {

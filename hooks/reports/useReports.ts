@@ -5,13 +5,14 @@ import type { ReportScope } from '@wimpel/domain/reports/reportScope';
 import { uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { useFestival } from '@/hooks/festival/useFestivalView';
+import type { NamedSignatureSummary } from '@/utils/reports/buildSignatureTable';
 import {
   describeComparedScope,
   describeScope,
   findScopeFestival,
   type ScopeFestival,
 } from '@/utils/reports/describeScope';
-import { useCostYearsQuery, useOverviewQuery, useReportQuery } from './reportQueries';
+import { useCostYearsQuery, useOverviewQuery, useReportQuery, useSignaturesQuery } from './reportQueries';
 import { useFestivalFigures } from './useFestivalFigures';
 import { useReportWording } from './useReportWording';
 
@@ -31,6 +32,7 @@ export interface Reports {
   baseQuery: UseQueryResult<Overview | null>;
   costYearsQuery: UseQueryResult<CostYear[]>;
   comparison: Comparison | undefined;
+  signatures: NamedSignatureSummary[];
   revenueChange: { percent: number; baseName: string; isRunning: boolean } | undefined;
   /** No response is still awaited for the first time. */
   isSettled: boolean;
@@ -50,6 +52,7 @@ export function useReports(): Reports {
   const reportQuery = useReportQuery(scope);
   const baseQuery = useOverviewQuery(baseScope);
   const costYearsQuery = useCostYearsQuery();
+  const signaturesQuery = useSignaturesQuery(reportQuery.data?.festivalIds ?? []);
   const festivalHours = useReportQuery({ kind: 'festival', festivalId: festival.id }).data?.hours ?? [];
 
   function selectScope(nextScope: ReportScope): void {
@@ -84,7 +87,13 @@ export function useReports(): Reports {
     baseQuery,
     costYearsQuery,
     comparison,
+    signatures: (signaturesQuery.data ?? []).map(({ festivalId, ...summary }) => ({
+      ...summary,
+      festivalName: describeScope({ kind: 'festival', festivalId }, knownFestivals, wording),
+    })),
     revenueChange: comparison && percent !== null ? { percent, baseName: comparison[1].name, isRunning } : undefined,
-    isSettled: !areFestivalsPending && ![reportQuery, baseQuery, costYearsQuery].some((query) => query.isPending),
+    isSettled:
+      !areFestivalsPending &&
+      ![reportQuery, baseQuery, costYearsQuery, signaturesQuery].some((query) => query.isPending),
   };
 }

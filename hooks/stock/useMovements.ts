@@ -6,6 +6,7 @@ import { useEffect } from 'react';
 import { useFestivalContext } from '@/contexts/FestivalContext';
 import { useFestivalView } from '@/hooks/festival/useFestivalView';
 import { fetchMovements } from '@/services/api/stockApi';
+import { getNextPageLoader, type NextPageLoader } from '@/utils/getNextPageLoader';
 
 const REFETCH_INTERVAL_MS = 15_000;
 const FIRST_PAGE: MovementCursor = {};
@@ -16,7 +17,7 @@ interface MovementHistory {
   isLoading: boolean;
   error: unknown;
   retry: () => void;
-  loadMore: () => void;
+  loadMore: NextPageLoader;
 }
 
 export function useMovements(ingredientId: string): MovementHistory {
@@ -48,8 +49,6 @@ export function useMovements(ingredientId: string): MovementHistory {
     isLoading: query.isPending,
     error: query.error,
     retry: () => void refetch(),
-    loadMore() {
-      if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-    },
+    loadMore: getNextPageLoader(query),
   };
 }

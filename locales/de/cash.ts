@@ -33,8 +33,8 @@ export const cash: typeof en.cash = {
     safeTransfer: 'Tresor',
     purchase: 'Einkauf',
     tipPayout: 'Trinkgeld',
-    otherExpense: 'Andere Ausgabe',
-    otherIncome: 'Andere Einnahme',
+    otherExpense: 'Sonstige Ausgabe',
+    otherIncome: 'Sonstige Einnahme',
   },
   reasons: {
     safeTransfer: ['An Kassier übergeben', 'In den Tresor'],
@@ -73,8 +73,8 @@ export const cash: typeof en.cash = {
   allShifts: 'Alle Schichten',
   openShifts: 'Offene Schichten',
   inOpenPurses: 'In offenen Kassen',
-  lastContact: 'Zuletzt online {{time}}',
-  noContact: 'Nicht erreicht',
+  lastContact: 'Letzter Kontakt {{time}}',
+  noContact: 'Kein Kontakt',
   noShifts: 'Noch keine Schichten',
   noShiftsHint: 'Eine Schicht erscheint hier, sobald jemand sie beginnt oder kassiert.',
 };

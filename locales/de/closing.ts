@@ -9,6 +9,7 @@ export const closing: typeof en.closing = {
     'Ein abgeschlossenes Fest nimmt keine neuen Bestellungen an. Kassieren und Schichten beenden geht weiter, und nicht gesendete Verkäufe kommen noch an.',
   closeAnyway: 'Trotzdem abschließen',
   closed: 'Das Fest ist abgeschlossen.',
+  openReports: 'Zu den Berichten',
   reopen: 'Fest wieder öffnen',
   sections: {
     tables: 'Offene Tische',

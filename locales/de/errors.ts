@@ -45,7 +45,7 @@ export const errors: typeof en.errors = {
   noteTooLong: 'Eine Notiz hat höchstens {{noteLength}} Zeichen.',
   notFound: 'Das gibt es nicht oder nicht mehr.',
   notReplicated: 'Rechner und Cloud sind noch nicht auf demselben Stand. Versuch es gleich noch einmal.',
-  pairingRequired: 'Kopple zum Kaufen zuerst den Rechner vor Ort mit der Cloud, unter Verbindung.',
+  pairingRequired: 'Kopple zum Kaufen zuerst den Rechner vor Ort mit der Cloud, unter Admin → Verbindung.',
   payloadTooLarge: 'Das ist zu viel auf einmal. Teile es auf.',
   purchaseFailed: 'Der Store konnte den Kauf nicht abschließen. Versuch es noch einmal.',
   purchaseForeign: 'Dieser Kauf gehört einem anderen Verein.',

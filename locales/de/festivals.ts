@@ -14,7 +14,7 @@ export const festivals: typeof en.festivals = {
   statuses: {
     planned: 'Geplant',
     active: 'Läuft',
-    closed: 'Beendet',
+    closed: 'Abgeschlossen',
   },
   newTitle: 'Neues Fest',
   namePlaceholder: 'Sommerfest',
@@ -49,7 +49,7 @@ export const festivals: typeof en.festivals = {
   statusTitles: {
     planned: 'Noch nicht gestartet',
     active: 'Das Fest läuft',
-    closed: 'Das Fest ist beendet',
+    closed: 'Das Fest ist abgeschlossen',
   },
   statusMessages: {
     planned: 'Starte es jetzt. Sonst startet es mit der ersten Bestellung von selbst.',
@@ -77,7 +77,7 @@ export const festivals: typeof en.festivals = {
     stock: 'Zutaten, Rezepte und Marge',
     vouchers: 'Aktionen und Rabatte',
     fiscal: 'Signiert jeden Beleg',
-    printing: 'Bons für Küche und Theke',
+    printing: 'Bons für Küche und Ausgabe',
     deposit: 'Auf Gläser, Flaschen und Teller',
   },
 };

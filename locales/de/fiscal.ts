@@ -42,9 +42,7 @@ export const fiscal: typeof en.fiscal = {
   registers: 'Kassenliste',
   registersHint: 'Seriennummern für die Meldung',
   reportingDuty: 'Melde jede Kasse innerhalb eines Monats nach dem ersten Einsatz über Mein ELSTER ans Finanzamt.',
-  register: 'Kasse {{code}}',
-  since: 'Seit {{time}}',
-  shareRegisters: 'Als PDF teilen',
+  shareRegisters: 'PDF teilen',
   noRegisters: 'Noch keine Kassen',
   noRegistersHint: 'Jedes Handy wird mit seiner ersten Bestellung oder Schicht zur Kasse.',
   statuses: {
@@ -55,7 +53,7 @@ export const fiscal: typeof en.fiscal = {
     unknown: 'Nicht geladen',
   },
   qrCode: 'TSE-QR-Code',
-  keepSelling: 'Verkauf ruhig weiter: Er wird automatisch nachsigniert.',
+  keepSelling: 'Verkauf ruhig weiter: Der Beleg wird automatisch nachsigniert.',
   signatures: 'Signaturen',
   signaturesHint: 'Unsignierte Belege und Ausfälle',
   tabs: {

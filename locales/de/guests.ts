@@ -12,7 +12,6 @@ export const guests: typeof en.guests = {
   code: 'Bestellcode',
   scanHint: 'Halte die Kamera auf den QR-Code auf dem Handy des Gastes.',
   changeTable: 'Tisch ändern',
-  soldOut: 'Ausverkauft',
   expired: 'Diese Bestellung ist abgelaufen. Wenn der Gast sie noch möchte, kannst du trotzdem kassieren.',
   paid: 'Schon bezahlt',
   paidHint: 'Diese Bestellung ist bezahlt und bei der Ausgabe.',

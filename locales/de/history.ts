@@ -6,6 +6,7 @@ export const history: typeof en.history = {
   wholeFestival: 'Ganzes Fest',
   ownEntries: 'Deine Buchungen',
   deviceOnly: 'Ohne Verbindung siehst du, was auf diesem Handy gebucht wurde.',
+  incomplete: 'Der Verlauf ist vielleicht unvollständig. {{cause}}',
   empty: 'Noch nichts gebucht',
   emptyHint: 'Hier erscheinen Bestellungen, Belege und das Kassenbuch.',
   recentHint: 'Hier erscheinen die Zahlungen dieses Handys.',

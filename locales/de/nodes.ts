@@ -3,7 +3,6 @@ import type * as en from '../en';
 export const nodes: typeof en.nodes = {
   title: 'Verbindung',
   equipment: 'Technik',
-  mode: 'Betriebsart',
   kinds: { cloud: 'Cloud', onSite: 'Rechner vor Ort' },
   connected: 'Verbunden',
   online: 'Online',
@@ -34,7 +33,6 @@ export const nodes: typeof en.nodes = {
     local:
       'Die Cloud übernimmt euren Verein samt Verkäufen und springt ein, wenn der Rechner ausfällt. Der Rechner braucht dafür Internet.',
   },
-  ownPassword: 'Dein Passwort',
   createCode: 'Code erstellen',
   code: 'Kopplungscode',
   codeHint: 'Öffne am Rechner ein Terminal im Wimpel-Ordner und gib das in einer Zeile ein:',

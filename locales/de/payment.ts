@@ -20,7 +20,7 @@ export const payment: typeof en.payment = {
   take: '{{amount}} kassieren',
   payOut: '{{amount}} auszahlen',
   guestGets: 'Der Gast bekommt',
-  depositReturn: 'Pfandrückgabe',
+  depositReturn: 'Pfand zurück',
   depositValue: '{{amount}} Pfand',
   depositOutstanding: '{{amount}} Pfand im Umlauf',
   addSeveral: '{{step}} mehr: {{name}}',

@@ -58,7 +58,7 @@ export const plans: typeof en.plans = {
   freeTierMessage: 'Ohne Ticket oder Jahrestarif kann dein Verein {{orderCount}} Bestellungen am Tag aufnehmen.',
   held_one: '{{count}} Bestellung nicht in der Küche',
   held_other: '{{count}} Bestellungen nicht in der Küche',
-  heldHint: 'Limit: kassieren oder freischalten.',
+  heldHint: 'Tageslimit: Kassiere oder schalte frei.',
   heldAlert: 'Tageslimit erreicht: Deine Bestellung ist nicht in der Küche.',
   heldBadge: 'Gestoppt',
   endsToday: '{{name}} endet heute',

@@ -75,7 +75,6 @@ export const stock: typeof en.stock = {
   usedIn: 'Wird bei jedem Verkauf abgezogen: {{names}}',
   unused: 'Kein Rezept dieses Fests enthält diese Zutat, Verkäufe ziehen also nichts ab.',
   history: 'Verlauf',
-  historyFailed: 'Der Verlauf ist vielleicht unvollständig. {{cause}}',
   outOfStock_one: 'Laut Lager leer: {{name}}',
   outOfStock_other: 'Laut Lager leer: {{count}} Artikel',
   suggestSoldOut: 'Als ausverkauft melden?',

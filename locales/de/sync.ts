@@ -38,7 +38,7 @@ export const sync: typeof en.sync = {
     delivery: 'Ausgegeben',
     deliveryUndo: 'Haken zurückgenommen',
     cancellation: 'Storno',
-    tableMove: 'Tischwechsel',
+    tableMove: 'Umbuchung',
     slip: 'Bon',
     slipResult: 'Druckergebnis',
     stockMovement: 'Lagerbuchung',

@@ -13,7 +13,7 @@ export const vouchers: typeof en.vouchers = {
   redeemed: 'Eingelöst',
   unused: 'Offen',
   namePlaceholder: 'Helfergutschein',
-  kind: 'Nachlass',
+  kind: 'Rabatt',
   kinds: {
     fixed: 'Fester Betrag',
     percent: 'Prozent',

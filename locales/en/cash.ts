@@ -10,7 +10,7 @@ export const cash = {
   tips: 'Tips',
   inOut: 'In / out',
   noShift: 'No shift open',
-  noShiftHint: 'Count your change and open the shift with it.',
+  noShiftHint: 'Count your float and open the shift with it.',
   openShift: 'Open shift',
   closedRemotely: 'Your shift was closed on another phone. Your next payment starts a new one.',
   lastReport: 'Last closing report',

@@ -7,6 +7,7 @@ export const closing = {
     'A closed festival takes no new orders. Bills and shifts can still be settled, and unsent sales still arrive.',
   closeAnyway: 'Close anyway',
   closed: 'The festival is closed.',
+  openReports: 'See the reports',
   reopen: 'Reopen festival',
   sections: {
     tables: 'Open tables',

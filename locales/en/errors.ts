@@ -41,7 +41,7 @@ export const errors = {
   noteTooLong: 'A note has at most {{noteLength}} characters.',
   notFound: 'This does not exist, or not any more.',
   notReplicated: 'The computer and the cloud have not caught up yet. Try again shortly.',
-  pairingRequired: 'To buy, first pair the on-site computer with the cloud, under Admin > Connection.',
+  pairingRequired: 'To buy, first pair the on-site computer with the cloud, under Admin → Connection.',
   payloadTooLarge: 'That is too much at once. Split it into smaller parts.',
   purchaseFailed: 'The store could not complete the purchase. Try again.',
   purchaseForeign: 'This purchase belongs to another club.',

@@ -39,8 +39,6 @@ export const fiscal = {
   registers: 'Registers and serials',
   registersHint: 'To report within a month',
   reportingDuty: 'Report each register to your tax office within a month of its first use, through Mein ELSTER.',
-  register: 'Register {{code}}',
-  since: 'Since {{time}}',
   shareRegisters: 'Share as PDF',
   noRegisters: 'No registers yet',
   noRegistersHint: 'Each phone becomes a register with its first order or shift.',

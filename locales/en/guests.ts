@@ -10,7 +10,6 @@ export const guests = {
   code: 'Order code',
   scanHint: 'Point the camera at the QR code on the guest’s phone.',
   changeTable: 'Change table',
-  soldOut: 'Sold out',
   expired: 'This order has expired. You can still take the cash if the guest wants it.',
   paid: 'Already paid',
   paidHint: 'This order is paid and has gone to the counter.',

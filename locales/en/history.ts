@@ -4,6 +4,7 @@ export const history = {
   wholeFestival: 'Whole festival',
   ownEntries: 'Your entries',
   deviceOnly: 'Without a connection you see what was entered on this phone.',
+  incomplete: 'The history may be incomplete. {{cause}}',
   empty: 'Nothing booked yet',
   emptyHint: 'Orders, receipts and cash movements appear here.',
   recentHint: 'This phone’s payments appear here.',

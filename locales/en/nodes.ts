@@ -1,7 +1,6 @@
 export const nodes = {
   title: 'Connection',
   equipment: 'Equipment',
-  mode: 'Operation mode',
   kinds: { cloud: 'Cloud', onSite: 'On-site computer' },
   connected: 'Connected',
   online: 'Online',
@@ -32,7 +31,6 @@ export const nodes = {
     local:
       'The cloud takes a copy of your club and its sales, and steps in if the computer fails. The computer needs internet for this.',
   },
-  ownPassword: 'Your password',
   createCode: 'Create code',
   code: 'Pairing code',
   codeHint: 'On the computer, open a terminal in the Wimpel folder and enter this as one line:',

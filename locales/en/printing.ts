@@ -13,6 +13,7 @@ export const printing = {
   bothReady: 'both ready',
   faultCount_one: '{{count}} not printing',
   faultCount_other: '{{count}} not printing',
+  statesUnknown: 'It is not known whether the printers are ready. {{cause}}',
   printerStates: { ready: 'Ready', unconfirmed: 'No status reports', untested: 'Not tested yet' },
   form: {
     namePlaceholder: 'Grill',
@@ -46,8 +47,6 @@ export const printing = {
     title: 'Print from this device',
     hint: 'Needed while no on-site computer is running.',
     active: 'Keep Wimpel open and stay in the printers’ Wi-Fi. The screen stays on.',
-    explanation:
-      'Slips reach the printers through the on-site computer, or through a phone or tablet in the same Wi-Fi. Several devices may do this: each slip prints once.',
   },
   slips: 'Recent slips',
   slipsHint: 'Look up and print again',

@@ -71,6 +71,7 @@ export const reports = {
     apart: 'Not part of revenue',
     vat: 'VAT by rate',
     paymentTypes: 'Payment types',
+    signatures: 'Receipts by signature',
     expenses: 'Expenses by group',
     days: 'Revenue per day',
     hours: 'Revenue per hour',
@@ -94,6 +95,7 @@ export const reports = {
     lines: 'Order lines',
   },
   notes: {
+    signatures: 'Counts the receipts of all days of a festival while the fiscal module was on.',
     yearSums: 'The change runs from the first to the last completed year.',
     result:
       'Before VAT and other taxes. Goods count once: by recipe or as the expenses for food and drink, whichever is higher.',

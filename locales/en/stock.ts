@@ -73,7 +73,6 @@ export const stock = {
   usedIn: 'Deducted with every sale of: {{names}}',
   unused: 'No recipe of this festival contains it, so sales do not reduce it.',
   history: 'History',
-  historyFailed: 'The history may be incomplete. {{cause}}',
   outOfStock_one: 'No stock left: {{name}}',
   outOfStock_other: 'No stock left for {{count}} articles',
   suggestSoldOut: 'Mark as sold out?',

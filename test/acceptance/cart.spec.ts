@@ -1,4 +1,5 @@
 import { expect, test } from '../browser/fixtures';
+import { markSoldOut } from '../support/testGuest';
 
 let waiter;
 test.beforeEach(async ({ openAppAs }) => {
@@ -50,4 +51,18 @@ test('a double tap on "Send & pay" books one order and no payment', async ({ fes
 
   await expect(waiter.getButton('Take €11.50')).toBeVisible();
   await expect.poll(() => festival.listRows('orders')).toMatchObject([{ dueCents: 1150 }]);
+});
+
+test('the cart says when one of its articles sells out', async ({ festival }) => {
+  await markSoldOut(festival, 'Beer');
+
+  await waiter.press('Cart, 3 items, €11.50, 2 sold out');
+
+  await expect(waiter.getByRole('dialog', 'Cart').getByText('Sold out', { exact: true })).toHaveCount(1);
+});
+
+test('the allergens of the last article open without a long press', async () => {
+  await waiter.press('Allergens');
+
+  await expect(waiter.getByRole('dialog', 'Sausage')).toContainText('Allergens and additives');
 });

@@ -29,6 +29,7 @@ test('the counter marks an article sold out on an open order screen', async ({ o
   await waiter.openTable(7);
   const counter = await openAppAs('counter');
 
+  await counter.press('More');
   await counter.press('Sold-out articles');
   await counter.getByRole('switch', 'Beer').click();
 

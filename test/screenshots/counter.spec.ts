@@ -19,6 +19,8 @@ test('counter', async ({ openAppAs, server, festival }) => {
   await app.press('Articles');
   await captureState(app, 'counter-articles');
   await app.press('Done');
+  await app.press('More');
+  await captureState(app, 'counter-options');
   await app.press('Sold-out articles');
   await captureState(app, 'counter-sold-out');
 });

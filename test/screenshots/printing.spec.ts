@@ -24,11 +24,10 @@ test('failure notice', async ({ openAppAs, festival, printing }) => {
   await expect(app.getButton(/not printed/)).toBeVisible();
   await app.openTab('Counter');
   await captureState(app, 'print-banner');
-  await app.press('Print from this device');
+  await app.press('More');
   await app.getByRole('switch', 'Print from this device').click();
-  await captureState(app, 'print-relay', async () => {
-    if (await app.getByRole('dialog', 'Printers').isHidden()) await app.press('Print from this device');
-  });
+  await captureState(app, 'print-relay');
+  await app.press('Close');
   await app.press(/not printed/);
   await captureState(app, 'print-failures');
   await app.press('Another printer');

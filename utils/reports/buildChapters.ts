@@ -3,6 +3,7 @@ import type { CostYear, Report } from '@wimpel/domain/reports/report';
 import type { ReportChart } from '@wimpel/domain/reports/reportChart';
 import type { ReportTable } from '@wimpel/domain/reports/reportTable';
 import type { ReportWording } from '@/types/reportWording';
+import { buildSignatureTable, type NamedSignatureSummary } from './buildSignatureTable';
 import { buildComparisonCharts, buildCostCharts, buildHourCharts } from './charts';
 import { buildComparedHourTable, buildComparisonTables } from './comparisonTables';
 import { buildCostTables } from './costTables';
@@ -20,6 +21,7 @@ export interface ReportContent {
   report: Report;
   comparison: Comparison | undefined;
   costYears: CostYear[];
+  signatures: NamedSignatureSummary[];
 }
 
 export interface Chapter {
@@ -29,7 +31,10 @@ export interface Chapter {
 }
 
 /** Returns everything that is exported. A table that is added here joins both the PDF and the CSV menu. */
-export function buildChapters({ report, comparison, costYears }: ReportContent, wording: ReportWording): Chapter[] {
+export function buildChapters(
+  { report, comparison, costYears, signatures }: ReportContent,
+  wording: ReportWording,
+): Chapter[] {
   const { t } = wording;
   const chapters: Chapter[] = [
     {
@@ -38,6 +43,7 @@ export function buildChapters({ report, comparison, costYears }: ReportContent, 
         buildExpenseTable(report, wording),
         buildVatTable(report, wording),
         buildPaymentTable(report, wording),
+        buildSignatureTable(signatures, wording),
       ],
     },
     {

@@ -1,9 +1,9 @@
 import { REMAINING_ORDERS_WARNING_COUNT } from '@wimpel/domain/plans/freeTier';
 import { isEndingSoon } from '@wimpel/domain/plans/unlock';
 import { router, useFocusEffect } from 'expo-router';
-import { useCallback, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, type BannerProps } from '@/components/ui/Banner';
+import type { BannerProps } from '@/components/ui/Banner';
 import { PLAN_LIMITS } from '@/constants/planLimits';
 import { useFestivalView, usePermission } from '@/hooks/festival/useFestivalView';
 import { usePlanStatus, useRemainingOrderCount } from '@/hooks/plans/usePlanStatus';
@@ -12,6 +12,12 @@ import { UnlockSheet } from './UnlockSheet';
 
 interface PlanNotice extends Omit<BannerProps, 'onPress'> {
   isWarning: boolean;
+}
+
+interface PlanBanner {
+  banner: BannerProps;
+  /** What the banner opens for users who cannot unlock the festival. */
+  sheet: ReactNode;
 }
 
 function usePlanNotice(isAdmin: boolean): PlanNotice {
@@ -59,7 +65,7 @@ function useValueAtFocus(value: boolean): boolean {
 }
 
 /** Its text is live, but it appears and disappears only when a screen opens, so that nothing moves between two taps. */
-export function PlanBanner(): ReactElement | null {
+export function usePlanBanner(): PlanBanner | null {
   const { t } = useTranslation();
   const isAdmin = usePermission('administer');
   const takesOrders = usePermission('takeOrders');
@@ -68,16 +74,14 @@ export function PlanBanner(): ReactElement | null {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!isVisible || !takesOrders) return null;
 
-  return (
-    <>
-      <Banner {...notice} onPress={() => (isAdmin ? router.push('/admin/plan') : setIsSheetOpen(isWarning))} />
-      {isSheetOpen && isWarning && (
-        <UnlockSheet
-          title={notice.title}
-          message={t('plans.freeTierMessage', PLAN_LIMITS)}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
-  );
+  return {
+    banner: { ...notice, onPress: () => (isAdmin ? router.push('/admin/plan') : setIsSheetOpen(isWarning)) },
+    sheet: isSheetOpen && isWarning && (
+      <UnlockSheet
+        title={notice.title}
+        message={t('plans.freeTierMessage', PLAN_LIMITS)}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    ),
+  };
 }

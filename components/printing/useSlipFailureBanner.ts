@@ -1,13 +1,12 @@
 import { router, usePathname } from 'expo-router';
-import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/ui/Banner';
+import type { BannerProps } from '@/components/ui/Banner';
 import { useFestivalView } from '@/hooks/festival/useFestivalView';
 import { useDescribeSlip } from '@/hooks/printing/useDescribeSlip';
 
 const FAILURES_PATH = '/print-failures';
 
-export function SlipFailureBanner(): ReactElement | null {
+export function useSlipFailureBanner(): BannerProps | null {
   const { t } = useTranslation();
   const describeSlip = useDescribeSlip();
   const pathname = usePathname();
@@ -16,13 +15,11 @@ export function SlipFailureBanner(): ReactElement | null {
   if (!newestSlip || pathname === FAILURES_PATH) return null;
 
   const { subject, failure } = describeSlip(newestSlip);
-  return (
-    <Banner
-      icon="print"
-      tone="red"
-      title={count === 1 ? t('printing.failureTitle', { subject }) : t('printing.failureCount', { count })}
-      message={count === 1 ? failure : `${subject} · ${failure}`}
-      onPress={() => router.navigate(FAILURES_PATH)}
-    />
-  );
+  return {
+    icon: 'print',
+    tone: 'red',
+    title: count === 1 ? t('printing.failureTitle', { subject }) : t('printing.failureCount', { count }),
+    message: count === 1 ? failure : `${subject} · ${failure}`,
+    onPress: () => router.navigate(FAILURES_PATH),
+  };
 }
