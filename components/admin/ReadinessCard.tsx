@@ -6,6 +6,7 @@ import { LinkRow } from '@/components/shell/LinkRow';
 import { Card, DividedList } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { BAR_MAX_SCALE, BRAND, RADIUS, SPACING } from '@/constants/theme';
@@ -59,8 +60,8 @@ export function ReadinessCard(): ReactElement {
             <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={16} color="muted" />
           </Row>
         </Row>
-        <View style={styles.track}>
-          <View style={[styles.progress, { width: `${(100 * doneCount) / steps.length}%` }]} />
+        <View style={styles.progress}>
+          <ProgressBar ratio={doneCount / steps.length} color={BRAND.confirm} />
         </View>
       </Touchable>
       {isExpanded ? (
@@ -78,8 +79,7 @@ export function ReadinessCard(): ReactElement {
 
 const useStyles = createStyles((colors) => ({
   card: { gap: 10 },
-  track: { marginTop: 10, borderRadius: RADIUS.pill, backgroundColor: colors.inset },
-  progress: { height: 8, borderRadius: RADIUS.pill, backgroundColor: BRAND.confirm },
+  progress: { marginTop: 10 },
   nextStep: {
     flexDirection: 'row',
     alignItems: 'center',

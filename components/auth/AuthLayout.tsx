@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { TextLink } from '@/components/ui/TextLink';
 import { RADIUS, SPACING } from '@/constants/theme';
 import { createStyles } from '@/contexts/ThemeContext';
+import { useLayout } from '@/hooks/useLayout';
 
 /** Keeps the submit button below the focused field visible too. */
 const KEYBOARD_OFFSET = 110;
@@ -28,6 +29,7 @@ export function AuthLayout({ title, description, footerText, footerLink, childre
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const { isShort } = useLayout();
 
   return (
     <Gradient variant="primary" style={[styles.screen, { paddingTop: insets.top }]}>
@@ -35,8 +37,8 @@ export function AuthLayout({ title, description, footerText, footerLink, childre
       <KeyboardAwareScrollView bottomOffset={KEYBOARD_OFFSET} bounces={false} keyboardShouldPersistTaps="handled">
         <View style={{ minHeight: height - insets.top }}>
           <Pennants />
-          <View style={[styles.column, styles.brand]}>
-            <Text variant="display" color="onPrimary">
+          <View style={[styles.column, styles.brand, isShort && styles.shortBrand]}>
+            <Text variant={isShort ? 'amountLarge' : 'display'} color="onPrimary">
               {t('common.appName')}
             </Text>
             <Text variant="heading" weight="regular" color="onPrimary" maxScale={1.3}>
@@ -69,6 +71,8 @@ const useStyles = createStyles((colors) => ({
   screen: { flex: 1 },
   column: { width: '100%', maxWidth: 480, alignSelf: 'center', padding: SPACING.section },
   brand: { flexGrow: 1, justifyContent: 'center' },
+  // Keeps the button for joining visible on the smallest phone.
+  shortBrand: { paddingTop: 0, paddingBottom: SPACING.md },
   panel: {
     flexGrow: 1,
     borderTopLeftRadius: RADIUS.sheet,

@@ -70,9 +70,9 @@ export function CashScreen(): ReactElement {
       <ScrollBody
         footer={!summary && <Button icon="lock-open" label={t('cash.openShift')} onPress={() => setIsOpening(true)} />}
       >
+        {isLead && <GuestOrdersLink />}
         {summary ? <PurseCard summary={summary} /> : <NoShiftCard />}
         <CashActions shiftId={summary?.shift.id} />
-        {isLead && <GuestOrdersLink />}
         {isLead && <LeadLinks />}
         <RecentHistory />
       </ScrollBody>

@@ -55,7 +55,8 @@ export function BoardLine({ line, actions }: BoardLineProps): ReactElement {
         </Touchable>
         {line.pendingQty > 1 && (
           <Chip
-            label="−1"
+            icon="checkmark"
+            label="1"
             accessibilityLabel={t('counter.deliverOne', { name: line.name })}
             onPress={() => actions.deliverLines([{ line, qty: 1 }])}
           />

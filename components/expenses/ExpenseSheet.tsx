@@ -2,8 +2,8 @@ import { costGroupSchema, type Expense } from '@wimpel/domain/expenses/expense';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DateField } from '@/components/shell/DateField';
+import { DeleteSheet } from '@/components/shell/DeleteSheet';
 import { FormSheet } from '@/components/shell/FormSheet';
-import { DeleteSheet } from '@/components/stock/DeleteSheet';
 import { Button } from '@/components/ui/Button';
 import { AmountField } from '@/components/ui/form/AmountField';
 import { ChoiceField } from '@/components/ui/form/ChoiceField';
@@ -53,7 +53,7 @@ export function ExpenseSheet({ expense, onClose }: ExpenseSheetProps): ReactElem
         <Button
           variant="destructive"
           icon="trash-outline"
-          label={t('stock.delete')}
+          label={t('common.delete')}
           onPress={() => setIsDeleting(true)}
         />
       )}

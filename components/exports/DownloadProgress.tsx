@@ -1,12 +1,12 @@
 import { formatInteger } from '@wimpel/domain/formatting/formatMoney';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 import { Column } from '@/components/ui/Layout';
+import { ProgressTrack } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { BRAND, RADIUS } from '@/constants/theme';
-import { createStyles } from '@/contexts/ThemeContext';
 import { useLanguage } from '@/hooks/useLanguage';
 
 const SLIDE_ANIMATION = {
@@ -20,16 +20,15 @@ const SLIDE_ANIMATION = {
 /** The node streams the file while it creates it, so the total size is unknown. */
 export function DownloadProgress({ receivedBytes }: { receivedBytes: number }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isMotionReduced = useReducedMotion();
   const kilobytes = formatInteger(Math.ceil(receivedBytes / 1000), useLanguage());
   const label = receivedBytes === 0 ? t('taxExports.preparing') : t('taxExports.received', { kilobytes });
 
   return (
     <Column accessible role="progressbar" aria-label={label} justify="center" style={styles.progress}>
-      <View style={styles.track}>
+      <ProgressTrack>
         <Animated.View style={[styles.indicator, !isMotionReduced && SLIDE_ANIMATION]} />
-      </View>
+      </ProgressTrack>
       <Text variant="label" color="muted" align="center">
         {label}
       </Text>
@@ -37,9 +36,8 @@ export function DownloadProgress({ receivedBytes }: { receivedBytes: number }): 
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   // As tall as the button that it replaces.
   progress: { minHeight: 52 },
-  track: { borderRadius: RADIUS.pill, backgroundColor: colors.inset },
-  indicator: { width: '35%', height: 8, borderRadius: RADIUS.pill, backgroundColor: BRAND.primary },
-}));
+  indicator: { width: '35%', height: '100%', borderRadius: RADIUS.pill, backgroundColor: BRAND.primary },
+});

@@ -4,17 +4,17 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FoodIcon } from '@/components/ui/FoodIcon';
-import { Icon } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Tile } from '@/components/ui/Tile';
 import { getLongestWordLength } from '@/components/ui/useMinLabelWidth';
-import { BAR_MAX_SCALE, BRAND, RADIUS, SPACING, TOUCH_TARGET } from '@/constants/theme';
+import { BAR_MAX_SCALE, SPACING, TOUCH_TARGET } from '@/constants/theme';
 import { createStyles } from '@/contexts/ThemeContext';
 import { useCartCount } from '@/hooks/ordering/useCart';
 import { useLowPortionCount } from '@/hooks/stock/useStock';
 import { useFormatMoney } from '@/hooks/useLanguage';
 import { PortionsBadge } from './PortionsBadge';
+import { TileIndicator } from './TileIndicator';
 
 /** A longer word fits the narrowest tile only in a smaller size. */
 const MAX_WORD_LENGTH = 10;
@@ -27,18 +27,6 @@ interface ArticleTileProps {
   isCompact: boolean;
   onPress: (tile: MenuTile) => void;
   onLongPress: (tile: MenuTile) => void;
-}
-
-function TileIndicator({ cartCount, isCluster }: { cartCount: number; isCluster: boolean }): ReactElement | null {
-  const styles = useStyles();
-  if (cartCount === 0) return isCluster ? <Icon name="layers-outline" size={20} color="muted" /> : null;
-  return (
-    <View style={styles.badge}>
-      <Text variant="strong" weight="bold" color="onPrimary" maxScale={1.4}>
-        {cartCount}
-      </Text>
-    </View>
-  );
 }
 
 export const ArticleTile = memo(function ArticleTile({
@@ -141,13 +129,4 @@ const useStyles = createStyles((colors) => ({
   soldOut: { borderStyle: 'dashed', borderColor: colors.outline, backgroundColor: colors.page, boxShadow: [] },
   // As tall as the icon that it replaces, so that the grid does not move when stock runs low.
   portions: { flexShrink: 1, minHeight: 40, paddingTop: 2 },
-  badge: {
-    minWidth: 28,
-    minHeight: 28,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 6,
-    borderRadius: RADIUS.pill,
-    backgroundColor: BRAND.primary,
-  },
 }));

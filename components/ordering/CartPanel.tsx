@@ -1,3 +1,4 @@
+import type { MenuItem } from '@wimpel/domain/menu/buildMenu';
 import type { DraftLine } from '@wimpel/domain/orders/createOrder';
 import { compact } from 'es-toolkit';
 import { useState, type ReactElement } from 'react';
@@ -16,6 +17,7 @@ import { BAR_MAX_SCALE, SPACING } from '@/constants/theme';
 import { useCart } from '@/hooks/ordering/useCart';
 import { useFormatMoney } from '@/hooks/useLanguage';
 import { useLayout } from '@/hooks/useLayout';
+import { AllergensSheet } from './AllergensSheet';
 import { CartLines } from './CartLines';
 import { CartLineSheet } from './CartLineSheet';
 import { LastUnitRow } from './LastUnitRow';
@@ -28,6 +30,7 @@ export function CartPanel({ tableNo }: TableProps): ReactElement {
   const { units, totalCents, soldOutCount } = useCart(tableNo);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [edit, setEdit] = useState<{ line: DraftLine; initialQty: number } | null>(null);
+  const [allergensItem, setAllergensItem] = useState<MenuItem | null>(null);
   const total = useFormatMoney()(totalCents);
   const itemCount = t('common.itemCount', { count: units.length });
   const soldOutWarning = soldOutCount > 0 ? t('menu.soldOutCount', { total: soldOutCount }) : null;
@@ -35,7 +38,11 @@ export function CartPanel({ tableNo }: TableProps): ReactElement {
 
   const bar = (
     <BottomBar>
-      <LastUnitRow tableNo={tableNo} onEdit={(line) => setEdit({ line, initialQty: 1 })} />
+      <LastUnitRow
+        tableNo={tableNo}
+        onEdit={(line) => setEdit({ line, initialQty: 1 })}
+        onShowAllergens={setAllergensItem}
+      />
       <Touchable
         aria-label={compact([t('ordering.cart'), itemCount, total, soldOutWarning]).join(', ')}
         hitSlop={SPACING.xs}
@@ -71,6 +78,7 @@ export function CartPanel({ tableNo }: TableProps): ReactElement {
           <Button label={t('common.done')} onPress={() => setIsSheetOpen(false)} />
         </Sheet>
       )}
+      {allergensItem && <AllergensSheet item={allergensItem} onClose={() => setAllergensItem(null)} />}
       {edit && <CartLineSheet tableNo={tableNo} {...edit} onClose={() => setEdit(null)} />}
     </>
   );

@@ -1,3 +1,4 @@
+import type { MenuItem } from '@wimpel/domain/menu/buildMenu';
 import { getLineKey, hasNotePreset, toggleNotePreset } from '@wimpel/domain/orders/cart';
 import type { DraftLine } from '@wimpel/domain/orders/createOrder';
 import type { ReactElement } from 'react';
@@ -10,15 +11,15 @@ import { Text } from '@/components/ui/Text';
 import { BAR_MAX_SCALE, SPACING } from '@/constants/theme';
 import { useMenu } from '@/hooks/festival/useFestivalView';
 import { useCart, useUpdateCart } from '@/hooks/ordering/useCart';
-import { AllergensChip } from './AllergensChip';
 
 interface LastUnitRowProps {
   tableNo: number;
   onEdit: (line: DraftLine) => void;
+  onShowAllergens: (item: MenuItem) => void;
 }
 
 /** Undo and note presets for the unit that was tapped last. Its height never changes, so the grid never moves. */
-export function LastUnitRow({ tableNo, onEdit }: LastUnitRowProps): ReactElement {
+export function LastUnitRow({ tableNo, onEdit, onShowAllergens }: LastUnitRowProps): ReactElement {
   const { t } = useTranslation();
   const { units, lines } = useCart(tableNo);
   const updateCart = useUpdateCart(tableNo);
@@ -59,7 +60,9 @@ export function LastUnitRow({ tableNo, onEdit }: LastUnitRowProps): ReactElement
           />
         ))}
         {line && <Chip icon="create-outline" label={t('ordering.note')} onPress={() => onEdit(line)} />}
-        {item && <AllergensChip item={item} />}
+        {item && (
+          <Chip icon="information-circle-outline" label={t('allergens.title')} onPress={() => onShowAllergens(item)} />
+        )}
       </ChipScroller>
     </View>
   );

@@ -2,10 +2,10 @@ import type { Printer } from '@wimpel/domain/printing/printer';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { DeleteSheet } from '@/components/shell/DeleteSheet';
 import { FestivalScreen } from '@/components/shell/FestivalScreen';
 import { FormBody } from '@/components/shell/FormBody';
 import { goBack } from '@/components/shell/goBack';
-import { DeleteSheet } from '@/components/stock/DeleteSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { TextField } from '@/components/ui/form/TextField';
@@ -76,7 +76,7 @@ export function PrinterFormScreen({ printer }: { printer?: Printer }): ReactElem
           <Button
             variant="destructive"
             icon="trash-outline"
-            label={t('stock.delete')}
+            label={t('common.delete')}
             onPress={() => setIsDeleting(true)}
           />
         )}

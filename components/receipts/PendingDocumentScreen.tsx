@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FestivalScreen } from '@/components/shell/FestivalScreen';
 import { QueryBody } from '@/components/shell/QueryBody';
 import { SkeletonBlock } from '@/components/ui/Skeleton';
-import type { CombinedQuery } from '@/hooks/cash/cashQueries';
+import type { CombinedQuery } from '@/hooks/festival/festivalQueries';
 
 interface PendingDocumentScreenProps {
   title: string;

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/ui/Layout';
+import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { CHART_COLORS, RADIUS, type Tone } from '@/constants/theme';
-import { createStyles, useTheme } from '@/contexts/ThemeContext';
+import { CHART_COLORS, type Tone } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
 
 const CHARACTER_WIDTH = 8.5;
 
@@ -16,7 +17,6 @@ interface BarListItem {
 
 /** Horizontal bars relative to the largest value. With large text, each bar moves below its label. */
 export function BarList({ items }: { items: BarListItem[] }): ReactElement {
-  const styles = useStyles();
   const isStacked = useTheme().fontScale > 1;
   const maxValue = Math.max(1, ...items.map((item) => item.value));
   const minWidth = CHARACTER_WIDTH * Math.max(0, ...items.map((item) => item.valueText.length));
@@ -24,28 +24,19 @@ export function BarList({ items }: { items: BarListItem[] }): ReactElement {
   return (
     <Column gap="md">
       {items.map(({ label, value, valueText, tone }, index) => {
-        const track = (
-          <View style={[styles.track, !isStacked && styles.inlineTrack]}>
-            <View
-              style={[
-                styles.bar,
-                { width: `${(100 * Math.max(0, value)) / maxValue}%`, backgroundColor: CHART_COLORS[tone] },
-              ]}
-            />
-          </View>
-        );
+        const bar = <ProgressBar ratio={Math.max(0, value) / maxValue} color={CHART_COLORS[tone]} />;
         return (
           <Column key={index} accessible gap="xs">
             <Row wraps={isStacked} justify="space-between">
               <Text variant="label" style={!isStacked && styles.inlineLabel}>
                 {label}
               </Text>
-              {!isStacked && track}
+              {!isStacked && <Column fills>{bar}</Column>}
               <Text variant="label" weight="semibold" align="right" style={{ minWidth }}>
                 {valueText}
               </Text>
             </Row>
-            {isStacked && track}
+            {isStacked && bar}
           </Column>
         );
       })}
@@ -53,9 +44,6 @@ export function BarList({ items }: { items: BarListItem[] }): ReactElement {
   );
 }
 
-const useStyles = createStyles((colors) => ({
+const styles = StyleSheet.create({
   inlineLabel: { width: '31%' },
-  track: { height: 10, borderRadius: RADIUS.pill, backgroundColor: colors.inset, overflow: 'hidden' },
-  inlineTrack: { flex: 1 },
-  bar: { height: '100%', borderRadius: RADIUS.pill },
-}));
+});

@@ -1,7 +1,5 @@
 import { DENOMINATIONS_CENTS } from '@wimpel/domain/money/denominations';
-import { calculateDueCents, isLineDue, selectLines } from '@wimpel/domain/orders/tables';
 import { calculateExpectedCash } from '@wimpel/domain/shifts/shiftTotals';
-import { uniq } from 'es-toolkit';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +13,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ErrorNotice } from '@/components/ui/ErrorNotice';
 import { Row } from '@/components/ui/Layout';
 import { LeaderRow } from '@/components/ui/LeaderRow';
-import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { Text } from '@/components/ui/Text';
@@ -29,29 +26,11 @@ import { useShiftReport } from '@/hooks/cash/useShift';
 import { useFestivalView } from '@/hooks/festival/useFestivalView';
 import { useFormatMoney } from '@/hooks/useLanguage';
 import { DifferenceNotice } from './DifferenceNotice';
+import { OpenTablesNotice } from './OpenTablesNotice';
 import type { ShiftProps } from './ShiftRoute';
 
 const COUNT_MODES = ['sum', 'denominations'] as const;
 const MIN_COUNT_FIELD_WIDTH = 76;
-
-function OpenTablesNotice({ userId }: { userId: string | null }): ReactElement | null {
-  const { t } = useTranslation();
-  const formatMoney = useFormatMoney();
-  const lines = selectLines(
-    useFestivalView((view) => view.orders),
-    (line) => isLineDue(line) && line.authorId === userId,
-  );
-  if (lines.length === 0) return null;
-
-  const tableNos = uniq(lines.map((line) => line.tableNo)).sort((left, right) => left - right);
-  const amount = formatMoney(calculateDueCents(lines));
-  return (
-    <Notice
-      tone="amber"
-      message={t('cash.openTables', { count: tableNos.length, tables: tableNos.join(', '), amount })}
-    />
-  );
-}
 
 function DenominationFields({ form }: { form: ClosingForm }): ReactElement {
   const { t } = useTranslation();

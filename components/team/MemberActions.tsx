@@ -1,6 +1,7 @@
 import { isAdmin, type TeamMember } from '@wimpel/domain/team/members';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConfirmRequestSheet } from '@/components/shell/ConfirmRequestSheet';
 import { goBack } from '@/components/shell/goBack';
 import { ListCard } from '@/components/ui/Card';
 import { IconCircle } from '@/components/ui/IconCircle';
@@ -10,7 +11,6 @@ import { ROLE_ICONS } from '@/constants/roleIcons';
 import { useFestivalContext } from '@/contexts/FestivalContext';
 import { useFormatRoles } from '@/hooks/team/useFormatRoles';
 import { useMemberActions } from '@/hooks/team/useMemberActions';
-import { ConfirmRequestSheet } from './ConfirmRequestSheet';
 import { PromotionSheet } from './PromotionSheet';
 import { RejoinCodeRow } from './RejoinCodeRow';
 import { RolesSheet } from './RolesSheet';

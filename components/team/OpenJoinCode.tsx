@@ -1,13 +1,13 @@
 import type { IssuedCode } from '@wimpel/domain/team/invitation';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConfirmRequestSheet } from '@/components/shell/ConfirmRequestSheet';
 import { Button } from '@/components/ui/Button';
 import { Card, Divider } from '@/components/ui/Card';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { Text } from '@/components/ui/Text';
 import { useInvitationActions } from '@/hooks/team/useInvitationActions';
 import { CodeDisplay } from './CodeDisplay';
-import { ConfirmRequestSheet } from './ConfirmRequestSheet';
 import { ShareLinkButton } from './ShareLinkButton';
 
 interface OpenJoinCodeProps extends IssuedCode {

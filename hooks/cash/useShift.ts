@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { buildShiftReportLayout, type ShiftReportLayout } from '@wimpel/domain/shifts/buildShiftReportLayout';
 import { summarizeOpenShift, type ShiftListItem, type ShiftSummary } from '@wimpel/domain/shifts/shiftSummary';
 import { useAppContext } from '@/contexts/AppContext';
+import { useLiveQuery, useOwnLogQuery, type CombinedQuery } from '@/hooks/festival/festivalQueries';
 import { useClub, useFestival, useFestivalView } from '@/hooks/festival/useFestivalView';
 import { useGetUserName } from '@/hooks/festival/useGetUserName';
 import { useAction } from '@/hooks/useAction';
@@ -9,7 +10,6 @@ import { useLanguage } from '@/hooks/useLanguage';
 import { fetchShift, fetchShifts } from '@/services/api/cashApi';
 import { createShiftReportPdf } from '@/services/documents/cashDocuments';
 import { findOwnClosing } from '@/services/history/ownHistory';
-import { useLiveQuery, useOwnLogQuery, type CombinedQuery } from './cashQueries';
 
 /** The device answers for its own shifts, offline too. Only a node knows what arrived after a closing. */
 export function useShift(shiftId: string): CombinedQuery<ShiftSummary> {

@@ -7,7 +7,7 @@ import {
 } from '@wimpel/domain/fiscal/fiscalSettings';
 import type { RegisterList } from '@wimpel/domain/fiscal/signatureReport';
 import { useAppContext } from '@/contexts/AppContext';
-import { useLiveQuery } from '@/hooks/cash/cashQueries';
+import { useLiveQuery } from '@/hooks/festival/festivalQueries';
 import { useClub, useFestival, useFestivalView } from '@/hooks/festival/useFestivalView';
 import { useSaveSettings } from '@/hooks/festival/useSaveSettings';
 import { useAction } from '@/hooks/useAction';

@@ -8,7 +8,7 @@ import type {
   SignatureSummary,
 } from '@wimpel/domain/fiscal/signatureReport';
 import { useFestivalContext } from '@/contexts/FestivalContext';
-import { useLiveQuery, type CombinedQuery } from '@/hooks/cash/cashQueries';
+import { useLiveQuery, type CombinedQuery } from '@/hooks/festival/festivalQueries';
 import { useNewId } from '@/hooks/useNewId';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import {

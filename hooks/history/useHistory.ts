@@ -8,7 +8,7 @@ import {
 } from '@wimpel/domain/history/historyEntry';
 import { useState } from 'react';
 import { useFestivalContext } from '@/contexts/FestivalContext';
-import { useOwnLogQuery, useRefetchAfterUpload, type CombinedQuery } from '@/hooks/cash/cashQueries';
+import { useOwnLogQuery, useRefetchAfterUpload, type CombinedQuery } from '@/hooks/festival/festivalQueries';
 import { useFestivalView } from '@/hooks/festival/useFestivalView';
 import { fetchHistoryPage } from '@/services/api/cashApi';
 import { readOwnHistory } from '@/services/history/ownHistory';

@@ -4,7 +4,7 @@ import { findReversals } from '@wimpel/domain/receipts/reversedQuantities';
 import { getOrderIds, sortRecords } from '@wimpel/domain/sync/records';
 import { uniqBy } from 'es-toolkit';
 import { useShallow } from 'zustand/react/shallow';
-import { useLiveQuery, useOwnLogQuery, type CombinedQuery } from '@/hooks/cash/cashQueries';
+import { useLiveQuery, useOwnLogQuery, type CombinedQuery } from '@/hooks/festival/festivalQueries';
 import { useFestivalView } from '@/hooks/festival/useFestivalView';
 import { fetchReceipt } from '@/services/api/cashApi';
 import { findOwnReceipts } from '@/services/history/ownHistory';

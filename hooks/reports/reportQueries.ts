@@ -4,7 +4,7 @@ import type { CostYear, Overview, Report } from '@wimpel/domain/reports/report';
 import type { ReportScope } from '@wimpel/domain/reports/reportScope';
 import { orderBy } from 'es-toolkit';
 import { useAppContext } from '@/contexts/AppContext';
-import { useRefetchAfterUpload } from '@/hooks/cash/cashQueries';
+import { useRefetchAfterUpload } from '@/hooks/festival/festivalQueries';
 import type { ApiClient } from '@/services/api/ApiClient';
 import { fetchFestivalSignatures, type FestivalSignatures } from '@/services/api/fetchFestivalSignatures';
 import { fetchCostYears, fetchOverview, fetchReport } from '@/services/api/reportsApi';

@@ -1,7 +1,7 @@
 import type { ReviewItem } from '@wimpel/domain/review/reviewItem';
 import { filterRecords } from '@wimpel/domain/sync/records';
 import { useState } from 'react';
-import { useLiveQuery, type CombinedQuery } from '@/hooks/cash/cashQueries';
+import { useLiveQuery, type CombinedQuery } from '@/hooks/festival/festivalQueries';
 import { useCommit } from '@/hooks/festival/useCommit';
 import { useFestivalView } from '@/hooks/festival/useFestivalView';
 import { useAction } from '@/hooks/useAction';

@@ -14,6 +14,8 @@ export const common: typeof en.common = {
   countOf: '{{value}} von {{max}}',
   decimalSeparator: ',',
   decrease: 'Eins weniger: {{name}}',
+  delete: 'Löschen',
+  deleteTitle: '„{{name}}“ löschen?',
   discard: 'Verwerfen',
   discardMessage: 'Deine Eingaben sind noch nicht gespeichert.',
   discardTitle: 'Änderungen verwerfen?',

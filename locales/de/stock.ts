@@ -17,8 +17,6 @@ export const stock: typeof en.stock = {
   newIngredient: 'Neue Zutat',
   editIngredient: 'Zutat bearbeiten',
   deleteIngredient: 'Zutat löschen',
-  delete: 'Löschen',
-  deleteTitle: '„{{name}}“ löschen?',
   deleteMessage: 'Ihr Bestand verschwindet aus allen Festen. Rezepte mit dieser Zutat behalten ihre Kosten.',
   namePlaceholder: 'Helles vom Fass',
   unit: 'Gemessen in',

@@ -12,6 +12,8 @@ export const common = {
   countOf: '{{value}} of {{max}}',
   decimalSeparator: '.',
   decrease: 'One less: {{name}}',
+  delete: 'Delete',
+  deleteTitle: 'Delete “{{name}}”?',
   discard: 'Discard',
   discardMessage: 'What you entered is not saved yet.',
   discardTitle: 'Discard changes?',

@@ -15,8 +15,6 @@ export const stock = {
   newIngredient: 'New ingredient',
   editIngredient: 'Edit ingredient',
   deleteIngredient: 'Delete ingredient',
-  delete: 'Delete',
-  deleteTitle: 'Delete “{{name}}”?',
   deleteMessage: 'Its stock disappears from all festivals. Recipes that contain it keep its cost.',
   namePlaceholder: 'Draught lager',
   unit: 'Measured in',

@@ -1,5 +1,6 @@
 import { expect, test } from '../browser/fixtures';
 import { bookDoublePayment } from '../support/cashActions';
+import { addBeerRecipe } from '../support/stockFixtures';
 
 test('refunding a double payment resolves it and keeps the goods sold', async ({ openAppAs, festival }) => {
   await bookDoublePayment(festival, 7);
@@ -26,4 +27,17 @@ test('a refund that is still queued is not offered again', async ({ openAppAs, f
   await app.press('Back');
 
   await expect(app.getText('Nothing to review')).toBeVisible();
+});
+
+test('a cashier gets no link to the stock, which only admins may open', async ({ openAppAs, server, festival }) => {
+  const stocked = await addBeerRecipe(server, festival);
+  await stocked.bookMovement('purchase', 500);
+  await stocked.bookOrder(7, [[3, 'Beer']]);
+  const app = await openAppAs('cashier');
+
+  await app.openTab('Cash');
+  await app.press('Review 1 open');
+
+  await expect(app.getButton('Reviewed')).toBeVisible();
+  await expect(app.getButton('Open stock')).toBeHidden();
 });

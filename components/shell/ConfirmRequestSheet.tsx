@@ -7,7 +7,7 @@ interface ConfirmRequestSheetProps {
   title: string;
   message: string;
   confirmLabel: string;
-  successMessage: string;
+  successMessage?: string;
   onConfirm: () => Promise<unknown>;
   onClose: () => void;
 }
@@ -23,7 +23,7 @@ export function ConfirmRequestSheet({
   const { mutate, isPending, error } = useMutation({
     mutationFn: onConfirm,
     onSuccess() {
-      showToast({ tone: 'green', message: successMessage });
+      if (successMessage) showToast({ tone: 'green', message: successMessage });
       sheetProps.onClose();
     },
   });
