@@ -1,6 +1,7 @@
 import { expect, test } from '../browser/fixtures';
 import { readQrCode } from '../browser/readQrCode';
 import { renderSharedPdf } from '../browser/renderSharedPdf';
+import { getAs } from '../support/cashActions';
 import { bookSale, FISCAL_OPTIONS } from '../support/fiscalActions';
 import { putFestivalRoute } from '../support/putFestivalRoute';
 
@@ -50,4 +51,19 @@ test('a mandatory festival closes once the outage’s cause is recorded', async 
   await admin.press('Close anyway');
 
   await expect(admin.getText('The festival is closed.')).toBeVisible();
+});
+
+test('the report export counts the receipts without a signature', async ({ openAppAs, server, festival }) => {
+  server.fiscalSigner.mode = 'down';
+  await bookSale(festival);
+  await expect.poll(async () => (await getAs(festival, 'admin', '/fiscal/summary')).body.unsignedCount).toBe(1);
+  const admin = await openAppAs('admin');
+
+  await admin.openTab('Reports');
+  await admin.press('Export');
+  await admin.press(/^Table as CSV/);
+
+  expect(String(await admin.readSharedFile('Receipts by signature'))).toContain(
+    'Festival;Signed;Signed late;Unsigned\r\nSommerfest;0;0;1',
+  );
 });

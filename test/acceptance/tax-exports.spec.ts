@@ -1,13 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { seedTaxSettings } from '@/dev/demo/seedTaxSettings';
 import { expect, test } from '../browser/fixtures';
 import { bookClosedShift, writeCashEntry, writeSale } from '../support/fiscalActions';
 import { parseDatev, parseDsfinvk } from '../support/readExports';
-
-async function readSharedFile(app, buttonName) {
-  const [download] = await Promise.all([app.page.waitForEvent('download'), app.press(buttonName)]);
-  return readFile(await download.path());
-}
 
 test.beforeEach(({ festival }) =>
   bookClosedShift(festival, (register) => {
@@ -30,7 +24,7 @@ test('the booking batch is shared once its missing account is entered', async ({
   await admin.fill('Purchases', '32 00');
   await admin.press('Save');
 
-  expect(parseDatev(await readSharedFile(admin, 'Export for DATEV')).bookings).toMatchObject([
+  expect(parseDatev(await admin.readSharedFile('Export for DATEV')).bookings).toMatchObject([
     { cents: 2400, account: '1000', contraAccount: '8400' },
     { cents: -2000, account: '1000', contraAccount: '3200' },
   ]);
@@ -41,7 +35,7 @@ test('the tax audit export is shared with the fiscal module off', async ({ openA
   const admin = await openAppAs('admin');
   await admin.page.goto('/reports/exports');
 
-  const tables = parseDsfinvk(await readSharedFile(admin, 'Export DSFinV-K'));
+  const tables = parseDsfinvk(await admin.readSharedFile('Export DSFinV-K'));
 
   expect(tables.cashpointclosing).toMatchObject([{ Z_SE_BARZAHLUNGEN: '4,00' }]);
 });

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { escapeRegExp } from 'es-toolkit';
 
@@ -60,12 +61,18 @@ export class AppPage {
   }
 
   async scanCode(text) {
-    await expect(this.getByRole('radio', 'Scan')).toBeChecked();
+    await expect(this.getByRole('radio', /^Scan(nen)?$/)).toBeChecked();
     await this.page.evaluate((code) => {
       const clipboardData = new DataTransfer();
       clipboardData.setData('text', code);
       window.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
     }, text);
+  }
+
+  /** Presses a button and returns the bytes of the file that it shares. */
+  async readSharedFile(buttonName) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), this.press(buttonName)]);
+    return readFile(await download.path());
   }
 
   denyCamera() {
@@ -84,7 +91,12 @@ export class AppPage {
 
   async openFestival(name) {
     await this.press(new RegExp(`^${escapeRegExp(name)}`));
-    await expect(this.getText('Live')).toBeVisible();
+    await this.waitUntilOnline();
+  }
+
+  /** A narrow header shows the connection badge as an icon. */
+  waitUntilOnline() {
+    return expect(this.getText('Live').or(this.getByRole('img', 'Live'))).toBeVisible();
   }
 
   async pressKeys(digits) {

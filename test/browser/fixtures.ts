@@ -9,6 +9,7 @@ import { WEB_APP_DIRECTORY } from './exportWebApp';
 export { expect };
 
 export const PHONE = { width: 390, height: 844 };
+export const SMALL_PHONE = { width: 320, height: 568 };
 export const TABLET = { width: 1180, height: 820 };
 
 /** The browser logs these itself for refused and failed requests, which many tests cause on purpose. */

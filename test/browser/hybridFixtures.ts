@@ -3,8 +3,9 @@ import { test as base } from './fixtures';
 
 /** Like the single-node fixtures, with `server` as the cloud. `festival` is unpaired, and `hybrid` is a paired club. */
 export const test = base.extend({
-  nodes: async ({}, provide) => {
-    const nodes = await startTestNodes();
+  nodeOptions: [{}, { option: true }],
+  nodes: async ({ nodeOptions }, provide) => {
+    const nodes = await startTestNodes(nodeOptions);
     await provide(nodes);
     await nodes.destroy();
   },

@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
-import { PHONE, TABLET } from '../browser/fixtures';
+import { difference, pick } from 'es-toolkit';
+import { PHONE, SMALL_PHONE, TABLET } from '../browser/fixtures';
 import { findLayoutProblems } from './findLayoutProblems';
 
 export const OUTPUT_DIRECTORY = 'test-results/screenshots';
-const SMALL_PHONE = { width: 320, height: 568 };
 const LANDSCAPE_PHONE = { width: 844, height: 390 };
 
-export const VARIANTS = {
+const ALL_VARIANTS = {
   phone: { viewport: PHONE, language: 'en', theme: 'light', textScale: 1 },
   'phone-de-dark': { viewport: PHONE, language: 'de', theme: 'dark', textScale: 1 },
   'small-de': { viewport: SMALL_PHONE, language: 'de', theme: 'light', textScale: 1 },
@@ -15,8 +15,17 @@ export const VARIANTS = {
   'tablet-de-dark': { viewport: TABLET, language: 'de', theme: 'dark', textScale: 1 },
 };
 
+function selectVariants(names = Object.keys(ALL_VARIANTS)) {
+  const unknownNames = difference(names, Object.keys(ALL_VARIANTS));
+  if (unknownNames.length > 0) throw new Error(`SCREENSHOT_VARIANTS has unknown names: ${unknownNames.join(', ')}`);
+  return pick(ALL_VARIANTS, names);
+}
+
+/** `SCREENSHOT_VARIANTS=phone,small-de` limits a run to those variants. */
+export const VARIANTS = selectVariants(process.env.SCREENSHOT_VARIANTS?.split(','));
+
 /** Resolves once the document has not changed for a few frames. Runs in the page. */
-async function waitForStableDocument() {
+export async function waitForStableDocument() {
   let unchangedFrameCount = 0;
   const observer = new MutationObserver(() => (unchangedFrameCount = 0));
   observer.observe(document.body, { subtree: true, childList: true, attributes: true, characterData: true });
@@ -47,5 +56,5 @@ export async function captureState({ page }, name, restoreState) {
     await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${name}/${variantName}.png` });
     expect.soft(await page.evaluate(findLayoutProblems), `${name}/${variantName}`).toEqual([]);
   }
-  await applyVariant(page, VARIANTS.phone);
+  await applyVariant(page, ALL_VARIANTS.phone);
 }
