@@ -12,7 +12,7 @@ export function AllergensSheet({ item, onClose }: { item: MenuItem; onClose: () 
   const language = useLanguage();
   return (
     <Sheet title={item.label} subtitle={t('allergens.allergensAndAdditives')} onClose={onClose}>
-      <DeclarationText declaration={item.declaration} language={language} />
+      <DeclarationText declaration={item.declaration} language={language} variant="body" />
       <Notice tone="blue" message={t('ordering.allergensShortcut')} />
     </Sheet>
   );

@@ -28,6 +28,7 @@ export function CartLines({ tableNo, onEdit }: CartLinesProps): ReactElement {
   const { lines } = useCart(tableNo);
   const { itemsById } = useMenu();
   const updateCart = useUpdateCart(tableNo);
+  const isSoldOut = (line: DraftLine): boolean => itemsById[line.articleId]?.isSoldOut ?? false;
 
   function changeQuantity(line: DraftLine, qty: number): void {
     if (qty > line.qty) updateCart((cart) => addUnit(cart, line));
@@ -46,7 +47,7 @@ export function CartLines({ tableNo, onEdit }: CartLinesProps): ReactElement {
             key={getLineKey(line)}
             title={line.name}
             subtitle={[formatMoney(calculateLineTotal(line, line.qty)), ...describeLineOptions(line, t)].join(' · ')}
-            footnote={itemsById[line.articleId]?.isSoldOut && <Badge tone="red" label={t('ordering.soldOut')} />}
+            footnote={isSoldOut(line) && <Badge tone="red" label={t('ordering.soldOut')} />}
             trailing={
               <Row gap="none">
                 <IconButton
@@ -58,7 +59,7 @@ export function CartLines({ tableNo, onEdit }: CartLinesProps): ReactElement {
                 <Stepper
                   name={line.name}
                   value={line.qty}
-                  max={LIMITS.quantity}
+                  max={isSoldOut(line) ? line.qty : LIMITS.quantity}
                   onChange={(qty) => changeQuantity(line, qty)}
                 />
               </Row>

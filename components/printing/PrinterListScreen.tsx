@@ -24,6 +24,7 @@ export function PrinterListScreen(): ReactElement {
   const overview = usePrintingOverview();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const selectedPrinter = printers.find(({ id }) => id === selectedId);
+  const hasPrinters = printers.length > 0;
   const failedSlips = overview.data?.failedSlips ?? [];
 
   return (
@@ -31,13 +32,13 @@ export function PrinterListScreen(): ReactElement {
       <ScrollBody
         footer={<Button icon="add" label={t('printing.add')} onPress={() => router.navigate('/admin/printers/new')} />}
       >
-        {overview.error && (
+        {hasPrinters && overview.error && (
           <RetryNotice
             message={t('printing.statesUnknown', { cause: getErrorMessage(overview.error, t) })}
             onRetry={overview.refetch}
           />
         )}
-        {printers.length === 0 ? (
+        {!hasPrinters ? (
           <EmptyCard icon="print" title={t('printing.emptyTitle')} message={t('printing.emptyMessage')} />
         ) : (
           <>
@@ -65,7 +66,7 @@ export function PrinterListScreen(): ReactElement {
             href="/admin/printers/slips"
           />
         </ListCard>
-        {overview.isPending && (
+        {hasPrinters && overview.isPending && (
           <Skeleton>
             <SkeletonRows rowCount={1} />
           </Skeleton>

@@ -8,12 +8,13 @@ interface DeclarationTextProps {
   /** `null` if not recorded. */
   declaration: DeclaredSubstances | null;
   language: Language;
+  variant?: 'caption' | 'body';
 }
 
 /** An article's allergens and additives in words. */
-export function DeclarationText({ declaration, language }: DeclarationTextProps): ReactElement {
+export function DeclarationText({ declaration, language, variant = 'caption' }: DeclarationTextProps): ReactElement {
   return (
-    <Text variant="caption" weight={declaration ? 'regular' : 'semibold'} color={declaration ? 'muted' : 'amber'}>
+    <Text variant={variant} weight={declaration ? 'regular' : 'semibold'} color={declaration ? 'muted' : 'amber'}>
       {describeDeclaration(declaration, language).join('\n')}
     </Text>
   );

@@ -27,7 +27,8 @@ interface HistoryState extends CombinedQuery<HistoryEntry[]> {
 /** Pages through the festival's history, or through the device's own while there is no connection. */
 export function useHistory(filter: HistoryFilter): HistoryState {
   const { api, festivalId } = useFestivalContext();
-  const isOnline = useFestivalView((view) => view.connection === 'online');
+  // A device that is still connecting must not flash its own entries first.
+  const isOnline = useFestivalView(({ connection }) => connection === 'online' || connection === 'connecting');
   const isEnabled = useIsFocused() && isOnline;
   const [ownLimit, setOwnLimit] = useState(HISTORY_PAGE_SIZE);
 

@@ -10,7 +10,7 @@ export const sync: typeof en.sync = {
     storageFull: 'Speicher voll',
   },
   freeStorage: 'Schaffe Platz auf diesem Handy',
-  keepWorking: 'Mach weiter. Alles wird hier gespeichert',
+  keepWorking: 'Mach weiter, nichts geht verloren',
   ordersQueued_one: '{{count}} Bestellung wartet',
   ordersQueued_other: '{{count}} Bestellungen warten',
   entriesQueued_one: '{{count}} Buchung wartet',

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { kebabCase } from 'es-toolkit';
-import { expect, test } from '../browser/teamFixtures';
+import { test as base, expect } from '../browser/teamFixtures';
 import { FISCAL_OPTIONS } from '../support/fiscalActions';
+import { providePrinting } from '../support/printingFixtures';
 import { addBeerRecipe } from '../support/stockFixtures';
 import { captureState } from './captureState';
 import { DEVICE_ROUTES, discoverRoutes, SERVER_ROUTES } from './routes';
@@ -10,7 +11,7 @@ import { DEVICE_ROUTES, discoverRoutes, SERVER_ROUTES } from './routes';
 const BACKGROUND_PATH_PATTERN = /^\/(sync|health|auth\/(login|refresh))/;
 const SERVER_ERROR = { status: 500, json: { code: 'internal' }, headers: { 'access-control-allow-origin': '*' } };
 
-test.use({ festivalOptions: FISCAL_OPTIONS });
+const test = base.extend({ festivalOptions: FISCAL_OPTIONS, printing: providePrinting });
 
 /** Holds a screen's requests until the returned function is called with a handler for them and for all later ones. */
 async function interceptRequests(app, matchesUrl) {
@@ -56,7 +57,8 @@ test('/festivals', async ({ openApp, server, festival }) => {
 
 // All other routes are reachable while a festival is open.
 for (const route of SERVER_ROUTES.filter((candidate) => candidate !== '/festivals')) {
-  test(route, async ({ openAppAs, server, festival, team }) => {
+  test(route, async ({ openAppAs, server, festival, team, printing }) => {
+    await printing.addPrinter(festival);
     const { lagerId } = await addBeerRecipe(server, festival);
     const path = route.replace('[ingredientId]', lagerId).replace(/\[\w+\]/, randomUUID());
     const query = route === '/join' ? `?code=${await team.issueJoinCode()}` : '';
