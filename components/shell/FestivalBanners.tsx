@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { usePlanBanner } from '@/components/plans/usePlanBanner';
 import { useSlipFailureBanner } from '@/components/printing/useSlipFailureBanner';
 import { useQueueBanner } from '@/components/sync/useQueueBanner';
-import { BannerStack } from '@/components/ui/BannerStack';
+import { BannerStack } from './BannerStack';
 
 /** Everything that must reach the user on whichever screen is open. */
 export function FestivalBanners(): ReactElement {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionSheet } from '@/components/ui/ActionSheet';
+import { Banner, type BannerProps } from '@/components/ui/Banner';
 import { useLayout } from '@/hooks/useLayout';
-import { ActionSheet } from './ActionSheet';
-import { Banner, type BannerProps } from './Banner';
 
 interface BannerStackProps {
   banners: BannerProps[];
