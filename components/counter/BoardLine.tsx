@@ -9,6 +9,7 @@ import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { Column, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useMinLabelWidth } from '@/components/ui/useMinLabelWidth';
 import { SPACING, TOUCH_TARGET } from '@/constants/theme';
 import type { DeliveryActions } from '@/hooks/counter/useDeliveries';
 import { describeLineOptions } from '@/utils/describeLineOptions';
@@ -22,6 +23,7 @@ export function BoardLine({ line, actions }: BoardLineProps): ReactElement {
   const { t } = useTranslation();
   const isDelivered = line.pendingQty === 0;
   const qty = isDelivered ? line.qty - line.cancelledQty : line.pendingQty;
+  const minLabelWidth = useMinLabelWidth(line.name);
   const color = isDelivered ? 'muted' : 'text';
 
   function toggleDelivered(): void {
@@ -31,13 +33,13 @@ export function BoardLine({ line, actions }: BoardLineProps): ReactElement {
 
   return (
     <DoubleTapGuard resetKey={String(isDelivered)}>
-      <Row gap="none">
+      <Row wraps gap="none" align="stretch" justify="flex-end">
         <Touchable
           role="checkbox"
           aria-checked={isDelivered}
           aria-label={[`${qty}× ${line.name}`, ...describeLineOptions(line, t)].join(', ')}
           onPress={toggleDelivered}
-          style={styles.label}
+          style={[styles.label, { flexBasis: minLabelWidth }]}
         >
           <Text variant="title" color={color}>{`${qty}×`}</Text>
           <Column fills gap="xs" align="flex-start">
@@ -53,18 +55,20 @@ export function BoardLine({ line, actions }: BoardLineProps): ReactElement {
             )}
           </Column>
         </Touchable>
-        {line.pendingQty > 1 && (
-          <Chip
-            icon="checkmark"
-            label="1"
-            accessibilityLabel={t('counter.deliverOne', { name: line.name })}
-            onPress={() => actions.deliverLines([{ line, qty: 1 }])}
-          />
-        )}
-        {/* Repeats the label's action, so screen readers skip it. */}
-        <Touchable aria-hidden focusable={false} onPress={toggleDelivered} style={styles.check}>
-          <CheckMark isChecked={isDelivered} variant="confirm" />
-        </Touchable>
+        <Row gap="none">
+          {line.pendingQty > 1 && (
+            <Chip
+              icon="checkmark"
+              label="1"
+              accessibilityLabel={t('counter.deliverOne', { name: line.name })}
+              onPress={() => actions.deliverLines([{ line, qty: 1 }])}
+            />
+          )}
+          {/* Repeats the label's action, so screen readers skip it. */}
+          <Touchable aria-hidden focusable={false} onPress={toggleDelivered} style={styles.check}>
+            <CheckMark isChecked={isDelivered} variant="confirm" />
+          </Touchable>
+        </Row>
       </Row>
     </DoubleTapGuard>
   );
@@ -72,7 +76,8 @@ export function BoardLine({ line, actions }: BoardLineProps): ReactElement {
 
 const styles = StyleSheet.create({
   label: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
@@ -83,6 +88,7 @@ const styles = StyleSheet.create({
   delivered: { textDecorationLine: 'line-through' },
   check: {
     width: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
