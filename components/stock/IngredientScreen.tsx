@@ -3,14 +3,14 @@ import type { Ingredient } from '@wimpel/domain/stock/stockSettings';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeleteSheet } from '@/components/shell/DeleteSheet';
 import { FestivalScreen } from '@/components/shell/FestivalScreen';
 import { goBack } from '@/components/shell/goBack';
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { ActionSheet, type SheetAction } from '@/components/ui/ActionSheet';
-import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { IconButton } from '@/components/ui/IconButton';
-import { Notice } from '@/components/ui/Notice';
+import { RetryNotice } from '@/components/ui/RetryNotice';
 import { SectionListBody } from '@/components/ui/SectionListBody';
 import { Skeleton, SkeletonRows } from '@/components/ui/Skeleton';
 import { useFestivalView } from '@/hooks/festival/useFestivalView';
@@ -18,7 +18,6 @@ import { useArchiveIngredient } from '@/hooks/stock/useIngredientForm';
 import { useMovements } from '@/hooks/stock/useMovements';
 import { getErrorMessage } from '@/utils/getErrorMessage';
 import { AdjustmentSheet } from './AdjustmentSheet';
-import { DeleteSheet } from './DeleteSheet';
 import { IngredientSheet } from './IngredientSheet';
 import { IngredientSummary } from './IngredientSummary';
 import { MovementRow } from './MovementRow';
@@ -44,10 +43,7 @@ function IngredientDetails({ ingredient }: { ingredient: Ingredient }): ReactEle
     { label: t('stock.deleteIngredient'), icon: 'trash', tone: 'red', onPress: () => setSheet('delete') },
   ];
   const listEnd = error ? (
-    <>
-      <Notice tone="amber" message={t('stock.historyFailed', { cause: getErrorMessage(error, t) })} />
-      <Button variant="plain" icon="refresh" label={t('common.retry')} onPress={retry} />
-    </>
+    <RetryNotice message={t('history.incomplete', { cause: getErrorMessage(error, t) })} onRetry={retry} />
   ) : (
     isLoading && (
       <Skeleton>

@@ -8,24 +8,27 @@ import {
 } from '@wimpel/domain/history/historyEntry';
 import { useState } from 'react';
 import { useFestivalContext } from '@/contexts/FestivalContext';
-import { useOwnLogQuery, useRefetchAfterUpload, type CombinedQuery } from '@/hooks/cash/cashQueries';
+import { useOwnLogQuery, useRefetchAfterUpload, type CombinedQuery } from '@/hooks/festival/festivalQueries';
 import { useFestivalView } from '@/hooks/festival/useFestivalView';
 import { fetchHistoryPage } from '@/services/api/cashApi';
 import { readOwnHistory } from '@/services/history/ownHistory';
+import { getNextPageLoader, type NextPageLoader } from '@/utils/getNextPageLoader';
 
 const RECENT_ENTRY_COUNT = 5;
 
 interface HistoryState extends CombinedQuery<HistoryEntry[]> {
   /** No node answers, so the list holds only what this device wrote. */
   isDeviceOnly: boolean;
-  hasMore: boolean;
-  loadMore: () => void;
+  /** Why the festival's history is missing although the device is online. */
+  remoteError: Error | null;
+  loadMore: NextPageLoader;
 }
 
 /** Pages through the festival's history, or through the device's own while there is no connection. */
 export function useHistory(filter: HistoryFilter): HistoryState {
   const { api, festivalId } = useFestivalContext();
-  const isOnline = useFestivalView((view) => view.connection === 'online');
+  // A device that is still connecting must not flash its own entries first.
+  const isOnline = useFestivalView(({ connection }) => connection === 'online' || connection === 'connecting');
   const isEnabled = useIsFocused() && isOnline;
   const [ownLimit, setOwnLimit] = useState(HISTORY_PAGE_SIZE);
 
@@ -47,17 +50,24 @@ export function useHistory(filter: HistoryFilter): HistoryState {
   );
 
   if (isDeviceOnly) {
-    const { data, error, refetch } = own;
+    const { data, error } = own;
     const loadMore = (): void => setOwnLimit((data?.entries.length ?? 0) + HISTORY_PAGE_SIZE);
-    return { data: data?.entries, error, refetch, isDeviceOnly, hasMore: data?.hasMore ?? false, loadMore };
+    return {
+      data: data?.entries,
+      error,
+      refetch: isOnline ? remote.refetch : own.refetch,
+      isDeviceOnly,
+      remoteError: isOnline ? remote.error : null,
+      loadMore: data?.hasMore ? loadMore : undefined,
+    };
   }
   return {
     data: remote.data?.pages.flatMap((page) => page.entries),
     error: null,
     refetch: remote.refetch,
     isDeviceOnly,
-    hasMore: remote.hasNextPage,
-    loadMore: () => void remote.fetchNextPage(),
+    remoteError: null,
+    loadMore: getNextPageLoader(remote),
   };
 }
 

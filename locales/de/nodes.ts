@@ -3,7 +3,6 @@ import type * as en from '../en';
 export const nodes: typeof en.nodes = {
   title: 'Verbindung',
   equipment: 'Technik',
-  mode: 'Betriebsart',
   kinds: { cloud: 'Cloud', onSite: 'Rechner vor Ort' },
   connected: 'Verbunden',
   online: 'Online',
@@ -20,9 +19,9 @@ export const nodes: typeof en.nodes = {
   devices: 'Handys und Tablets',
   ownDevice: '{{name}} (dieses Gerät)',
   noContact: 'Noch kein Kontakt',
-  contactNow: 'Zuletzt gerade eben',
-  contactMinutes: 'Zuletzt vor {{minutes}} Min.',
-  contactAt: 'Zuletzt am {{time}}',
+  contactNow: 'Gerade eben erreicht',
+  contactMinutes: 'Vor {{minutes}} Min. erreicht',
+  contactAt: 'Zuletzt erreicht: {{time}}',
   offlineTitle: 'Dieses Handy ist offline',
   offlineHint: 'Prüfe WLAN und mobile Daten. Du kannst so lange weiter verkaufen.',
   pairingNeeded: 'Dieses Fest ist als „{{mode}}“ geplant. Kopple dafür Rechner und Cloud.',
@@ -34,7 +33,6 @@ export const nodes: typeof en.nodes = {
     local:
       'Die Cloud übernimmt euren Verein samt Verkäufen und springt ein, wenn der Rechner ausfällt. Der Rechner braucht dafür Internet.',
   },
-  ownPassword: 'Dein Passwort',
   createCode: 'Code erstellen',
   code: 'Kopplungscode',
   codeHint: 'Öffne am Rechner ein Terminal im Wimpel-Ordner und gib das in einer Zeile ein:',
