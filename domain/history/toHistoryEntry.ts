@@ -35,8 +35,6 @@ function describeReceipt(receipt: Receipt): EntryFields {
 function describeRecord(record: ImmutableRecord, findLine: FindLine): EntryFields | null {
   switch (record.type) {
     case 'order':
-      // A guest's order appears as its receipt, so an unpaid one leaves no entry.
-      if (record.source === 'qr') return null;
       return { kind: 'order', ...describeLines(record.tableNo, record.lines) };
     case 'lineReplacement':
       return { kind: 'lineReplacement', ...describeLines(record.tableNo, [record.line]) };

@@ -3,6 +3,7 @@ import { MINUTE_MS } from '@wimpel/domain/common/time';
 import { listOpenTables } from '@wimpel/domain/orders/tables';
 import { range } from 'es-toolkit';
 import { describe, expect } from 'vitest';
+import { getAs } from '@/test/support/cashActions';
 import { it as base } from '@/test/support/serverTest';
 import { createTestFestival } from '@/test/support/testFestival';
 import { createTestGuest, editArticle, editFestival, markSoldOut, WITH_GUEST_ORDERING } from '@/test/support/testGuest';
@@ -133,7 +134,7 @@ describe('an unpaid order', () => {
 
     expect(await festival.listRows('orders')).toMatchObject([{ dueCents: 0, isUnpaidGuestOrder: true }]);
     expect(await festival.listRows('orderLines')).toEqual([]);
-    expect(await festival.listRows('historyEntries')).toEqual([]);
+    expect((await getAs(festival, 'cashier', '/history')).body.entries).toEqual([]);
   });
 
   it('expires after 30 minutes', async ({ server, guest }) => {

@@ -11,6 +11,8 @@ export async function getHistoryPage(
     .selectFrom('historyEntries')
     .selectAll()
     .where((builder) => builder.and({ ...filter, clubId, festivalId }))
+    // An order without `authorId` is a guest's. It is listed as its receipt, so an unpaid one never appears.
+    .where((builder) => builder.or([builder('kind', '!=', 'order'), builder('authorId', 'is not', null)]))
     .$if(beforeId !== undefined, (query) =>
       query.where(
         sql<boolean>`(created_at, id) < (select created_at, id from history_entries where id = ${beforeId} and club_id = ${clubId})`,

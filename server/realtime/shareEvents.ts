@@ -1,4 +1,5 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
+import { withTimeout } from 'es-toolkit';
 import type { Pool, PoolClient } from 'pg';
 import type { Server as SocketServer } from 'socket.io';
 import { createPool } from '../database/createPool';
@@ -6,6 +7,7 @@ import type { HttpApp } from '../http/createHttpApp';
 
 /** One connection listens and one publishes. */
 const CONNECTION_COUNT = 2;
+const LISTEN_TIMEOUT_MS = 5000;
 
 /** The adapter replaces a listening connection that has ended without releasing it, which would exhaust the pool. */
 function releaseEndedClients(pool: Pool): void {
@@ -38,7 +40,7 @@ export function shareEvents(io: SocketServer, app: HttpApp, databaseUrl: string)
   const listening = waitUntilListening(pool);
   io.adapter(createAdapter(pool, { errorHandler }));
   app.addHook('onClose', async () => {
-    await listening;
+    await withTimeout(() => listening, LISTEN_TIMEOUT_MS).catch(errorHandler);
     await io.sockets.adapter.close();
     // The adapter does not await its last message, and `end` would drop a query that is still queued.
     await pool.query('select 1').catch(errorHandler);
