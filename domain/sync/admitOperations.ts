@@ -97,7 +97,6 @@ export function admitOperations(push: PushRequest, context: AdmissionContext): A
   return push.operations.map((body) => {
     const decision = decideOperation(body, context);
     return {
-      ...decision,
       id: body.id,
       festivalId: push.festivalId,
       registerId: push.registerId,
@@ -106,6 +105,7 @@ export function admitOperations(push: PushRequest, context: AdmissionContext): A
       uploadedBy: context.uploadedBy,
       receivedAt: toTimestamp(context.nowMs),
       refusedBody: decision.refusal ? JSON.stringify(body) : null,
+      ...decision,
     };
   });
 }

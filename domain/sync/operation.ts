@@ -48,5 +48,7 @@ interface StampSource {
 
 export function stampRecords(operation: StampSource, registerId: string, receivedAt: string | null): StampedRecord[] {
   const { id: operationId, authorId, createdAt } = operation;
-  return operation.records.map((record) => ({ ...record, operationId, registerId, authorId, createdAt, receivedAt }));
+  const stamp = { operationId, registerId, authorId, createdAt, receivedAt };
+  // Not a spread, because V8 is many times slower at adding properties after one.
+  return operation.records.map((record) => Object.assign({}, record, stamp));
 }

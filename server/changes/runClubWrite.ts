@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { ClubScope } from '../database/tables';
-import { insertRows } from '../database/writeRows';
+import { buildInsert } from '../database/rowWrites';
+import { executeWrites } from '../database/writeRows';
 import type { Change } from './tables';
 
 /** A transaction that holds the club's write lock. */
@@ -47,14 +49,16 @@ export async function runClubWrite<Result>(
 
     const version = baseVersion + changes.length;
     const rows = changes.map((change, index) => ({
-      ...change,
       clubId,
       version: baseVersion + index + 1,
       id: randomUUID(),
       sourceNodeId,
+      ...change,
     }));
-    await insertRows(db, 'changes', rows);
-    await db.updateTable('clubVersions').set({ version }).where('clubId', '=', clubId).execute();
+    await executeWrites(db, [
+      buildInsert('changes', rows),
+      sql`update club_versions set version = ${version} where club_id = ${clubId}`,
+    ]);
     return { result, version };
   });
 

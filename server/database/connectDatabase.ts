@@ -3,12 +3,13 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import { types, type Pool } from 'pg';
 import { createConnectionError } from './createConnectionError';
 import { createPool } from './createPool';
+import { parseTimestamp } from './parseTimestamp';
 import type { Database, Tables } from './tables';
 
 const MAX_CONNECTIONS = 12;
 
 // The domain uses ISO strings for times and dates, and no count or version approaches 2^53.
-types.setTypeParser(types.builtins.TIMESTAMPTZ, (text) => new Date(text).toISOString());
+types.setTypeParser(types.builtins.TIMESTAMPTZ, parseTimestamp);
 types.setTypeParser(types.builtins.DATE, (text) => text);
 types.setTypeParser(types.builtins.INT8, Number);
 

@@ -1,38 +1,22 @@
-import { memoize, snakeCase } from 'es-toolkit';
-import { sql, type Insertable, type RawBuilder } from 'kysely';
+import { compact } from 'es-toolkit';
+import { sql } from 'kysely';
+import { buildInsert, buildUpsert, type Column, type Row, type RowWrite } from './rowWrites';
 import type { Database, Tables } from './tables';
 
-type Row<Table extends keyof Tables> = Insertable<Tables[Table]>;
-type Column<Table extends keyof Tables> = keyof Tables[Table] & string;
-
-const getSqlName = memoize((name: string) => snakeCase(name));
-
-function joinColumns(columns: string[], prefix = ''): RawBuilder<unknown> {
-  return sql.raw(columns.map((column) => `${prefix}"${getSqlName(column)}"`).join(', '));
-}
-
-function renameKeys(row: object): Record<string, unknown> {
-  const renamed: Record<string, unknown> = {};
-  for (const [key, value] of Object.entries(row)) renamed[getSqlName(key)] = value;
-  return renamed;
-}
-
-/** Passes all rows as one JSON parameter, because a statement takes at most 65,535 parameters. */
-function buildInsert(table: keyof Tables, rows: object[]): RawBuilder<unknown> {
-  const columns = joinColumns(Object.keys(rows[0] ?? {}));
-  const tableName = sql.raw(getSqlName(table));
-  return sql`insert into ${tableName} (${columns})
-    select ${columns} from json_populate_recordset(null::${tableName}, ${JSON.stringify(rows.map(renameKeys))})`;
+/**
+ * Runs `writes` as one statement, because a round trip costs more than a small write.
+ * They do not see each other's rows, so each must write another table.
+ */
+export async function executeWrites(db: Database, writes: RowWrite[]): Promise<void> {
+  const [firstWrite, ...otherWrites] = compact(writes);
+  if (!firstWrite) return;
+  const steps = otherWrites.map((write, index) => sql`${sql.raw(`step_${index}`)} as (${write})`);
+  await (steps.length === 0 ? firstWrite : sql`with ${sql.join(steps)} ${firstWrite}`).execute(db);
 }
 
 /** Inserts `rows`, which all have the same keys, and skips those whose primary key exists. */
-export async function insertRows<Table extends keyof Tables>(
-  db: Database,
-  table: Table,
-  rows: Row<Table>[],
-): Promise<void> {
-  if (rows.length === 0) return;
-  await sql`${buildInsert(table, rows)} on conflict do nothing`.execute(db);
+export function insertRows<Table extends keyof Tables>(db: Database, table: Table, rows: Row<Table>[]): Promise<void> {
+  return executeWrites(db, [buildInsert(table, rows)]);
 }
 
 /** Like `insertRows`, and returns the `id` of each row that was not skipped. */
@@ -41,34 +25,18 @@ export async function insertNewRows<Table extends keyof Tables>(
   table: Table,
   rows: (Row<Table> & { id: string })[],
 ): Promise<Set<string>> {
-  if (rows.length === 0) return new Set();
-  const result = await sql<{ id: string }>`${buildInsert(table, rows)} on conflict do nothing returning id`.execute(db);
+  const insert = buildInsert(table, rows);
+  if (!insert) return new Set();
+  const result = await sql<{ id: string }>`${insert} returning id`.execute(db);
   return new Set(result.rows.map((row) => row.id));
 }
 
 /** Inserts `rows`, which all have the same keys, and overwrites those whose `keyColumns` exist. */
-export async function upsertRows<Table extends keyof Tables>(
+export function upsertRows<Table extends keyof Tables>(
   db: Database,
   table: Table,
   keyColumns: Column<Table>[],
   rows: Row<Table>[],
 ): Promise<void> {
-  if (rows.length === 0) return;
-  const columns = Object.keys(rows[0] ?? {});
-  await sql`${buildInsert(table, rows)} on conflict (${joinColumns(keyColumns)})
-    do update set (${joinColumns(columns)}) = row(${joinColumns(columns, 'excluded.')})`.execute(db);
-}
-
-/** Inserts `rows`, which all have the same keys. If a primary key exists, adds `sumColumns` to the stored row. */
-export async function incrementRows<Table extends keyof Tables>(
-  db: Database,
-  table: Table,
-  sumColumns: readonly Column<Table>[],
-  rows: Row<Table>[],
-): Promise<void> {
-  if (rows.length === 0) return;
-  const tableName = getSqlName(table);
-  const sums = sumColumns.map((column) => `${tableName}.${getSqlName(column)} + excluded.${getSqlName(column)}`);
-  await sql`${buildInsert(table, rows)} on conflict on constraint ${sql.raw(`${tableName}_pkey`)}
-    do update set (${joinColumns([...sumColumns])}) = row(${sql.raw(sums.join(', '))})`.execute(db);
+  return executeWrites(db, [buildUpsert(table, keyColumns, rows)]);
 }

@@ -1,6 +1,7 @@
 import { isOrderComplete, isUnpaidGuestOrder } from '@wimpel/domain/orders/orderState';
 import { pick } from 'es-toolkit';
-import { upsertRows } from '../database/writeRows';
+import { buildUpsert } from '../database/rowWrites';
+import { executeWrites } from '../database/writeRows';
 import type { Booking } from '../sync/Booking';
 import { ORDER_LINE_FIELDS } from './tables';
 
@@ -21,6 +22,8 @@ export async function projectOrders({ db, clubId, festivalId, orders }: Booking)
     state.lines.map((line) => ({ clubId, festivalId, ...pick(line, ORDER_LINE_FIELDS) })),
   );
 
-  await upsertRows(db, 'orders', ['id', 'clubId'], orderRows);
-  await upsertRows(db, 'orderLines', ['orderId', 'id', 'clubId'], lineRows);
+  await executeWrites(db, [
+    buildUpsert('orders', ['id', 'clubId'], orderRows),
+    buildUpsert('orderLines', ['orderId', 'id', 'clubId'], lineRows),
+  ]);
 }

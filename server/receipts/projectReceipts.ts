@@ -1,6 +1,7 @@
 import { filterRecords } from '@wimpel/domain/sync/records';
 import { pick } from 'es-toolkit';
-import { insertRows } from '../database/writeRows';
+import { buildInsert } from '../database/rowWrites';
+import { executeWrites } from '../database/writeRows';
 import type { Booking } from '../sync/Booking';
 import { RECEIPT_FIELDS } from './tables';
 
@@ -27,7 +28,9 @@ export async function projectReceipts({ db, clubId, festivalId, records }: Booki
       ...fields,
     })),
   );
-  await insertRows(db, 'receipts', receiptRows);
-  await insertRows(db, 'receiptLines', lineRows);
-  await insertRows(db, 'depositReturns', depositRows);
+  await executeWrites(db, [
+    buildInsert('receipts', receiptRows),
+    buildInsert('receiptLines', lineRows),
+    buildInsert('depositReturns', depositRows),
+  ]);
 }

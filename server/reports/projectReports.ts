@@ -10,7 +10,8 @@ import {
 import { filterRecords } from '@wimpel/domain/sync/records';
 import { groupBy, mapValues } from 'es-toolkit';
 import type { FestivalColumns } from '../database/tables';
-import { incrementRows } from '../database/writeRows';
+import { buildIncrement } from '../database/rowWrites';
+import { executeWrites } from '../database/writeRows';
 import type { Booking } from '../sync/Booking';
 
 function negateFact<Item extends Fact<object, Record<string, number>>>(fact: Item): Item {
@@ -53,7 +54,9 @@ export async function projectReports(booking: Booking): Promise<void> {
   const articles = changes.flatMap((facts) => facts.articles);
   const waits = changes.flatMap((facts) => facts.waits);
 
-  await incrementRows(booking.db, 'reportTotals', TOTAL_MEASURES, buildRows(booking, TOTAL_MEASURES, totals));
-  await incrementRows(booking.db, 'reportArticles', ARTICLE_MEASURES, buildRows(booking, ARTICLE_MEASURES, articles));
-  await incrementRows(booking.db, 'reportWaits', ['lineCount'], buildRows(booking, ['lineCount'], waits));
+  await executeWrites(booking.db, [
+    buildIncrement('reportTotals', TOTAL_MEASURES, buildRows(booking, TOTAL_MEASURES, totals)),
+    buildIncrement('reportArticles', ARTICLE_MEASURES, buildRows(booking, ARTICLE_MEASURES, articles)),
+    buildIncrement('reportWaits', ['lineCount'], buildRows(booking, ['lineCount'], waits)),
+  ]);
 }

@@ -28,7 +28,7 @@ async function detectConflicts(booking: Booking): Promise<Map<string, ReviewItem
 
 /** Must run after `projectReceipts`. */
 export async function projectReview(booking: Booking): Promise<void> {
-  const { db, clubId, festivalId, records } = booking;
+  const { db, clubId, festivalId, records, newOrderIds } = booking;
   const reviewRows = filterRecords(records, 'review').map((review) => ({
     clubId,
     festivalId,
@@ -37,14 +37,16 @@ export async function projectReview(booking: Booking): Promise<void> {
   await insertRows(db, 'reviews', reviewRows);
 
   const itemsBySubjectId = await detectConflicts(booking);
-  if (itemsBySubjectId.size === 0) return;
   const conflictRows = [...itemsBySubjectId].flatMap(([subjectId, items]) =>
     items.map((item) => ({ clubId, festivalId, subjectId, key: item.key, occurredAt: item.occurredAt, item })),
   );
-  await db
-    .deleteFrom('conflicts')
-    .where((builder) => builder.and({ clubId, festivalId }))
-    .where(isAnyOf('subjectId', [...itemsBySubjectId.keys()]))
-    .execute();
+  const knownSubjectIds = [...itemsBySubjectId.keys()].filter((id) => !newOrderIds.has(id));
+  if (knownSubjectIds.length > 0) {
+    await db
+      .deleteFrom('conflicts')
+      .where((builder) => builder.and({ clubId, festivalId }))
+      .where(isAnyOf('subjectId', knownSubjectIds))
+      .execute();
+  }
   await insertRows(db, 'conflicts', conflictRows);
 }

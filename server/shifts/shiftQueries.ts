@@ -1,6 +1,6 @@
 import { countLateMovements, type ShiftListItem, type ShiftSummary } from '@wimpel/domain/shifts/shiftSummary';
 import { calculateExpectedCash, EMPTY_SHIFT_TOTALS, type ShiftTotals } from '@wimpel/domain/shifts/shiftTotals';
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { isAnyOf } from '../database/isAnyOf';
 import type { FestivalScope } from '../database/tables';
 import { HttpError } from '../http/HttpError';
@@ -103,21 +103,16 @@ export async function listShifts(scope: FestivalScope): Promise<ShiftListItem[]>
   });
 }
 
-/** Reads one row per shift, however many sales it has. */
-export async function loadDepositOutstanding({ db, clubId, festivalId }: FestivalScope): Promise<number> {
-  const { cents } = await db
-    .selectFrom('shiftTotals')
-    .select(sql<number>`coalesce(sum(deposit_balance_cents), 0)::bigint`.as('cents'))
-    .where((builder) => builder.and({ clubId, festivalId }))
-    .executeTakeFirstOrThrow();
-  return cents;
+/** A subquery that reads one row per shift, however many sales it has. */
+export function selectDepositOutstanding({ clubId, festivalId }: FestivalScope): RawBuilder<number> {
+  return sql`(
+    select coalesce(sum(deposit_balance_cents), 0)::bigint from shift_totals
+    where club_id = ${clubId} and festival_id = ${festivalId}
+  )`;
 }
 
-export async function listRemotelyClosedShiftIds({ db, clubId, festivalId }: FestivalScope): Promise<string[]> {
-  const rows = await db
-    .selectFrom('shiftClosings')
-    .select('shiftId')
-    .where((builder) => builder.and({ clubId, festivalId, isRemote: true }))
-    .execute();
-  return rows.map((row) => row.shiftId);
+export function selectRemotelyClosedShiftIds({ clubId, festivalId }: FestivalScope): RawBuilder<string[]> {
+  return sql`array(
+    select shift_id from shift_closings where club_id = ${clubId} and festival_id = ${festivalId} and is_remote
+  )`;
 }

@@ -16,20 +16,26 @@ function toStockChanges(usages: StockUsage[], kind: StockChange['kind']): StockC
   return usages.map(({ ingredientId, qtyMilli, usedAt }) => ({ ingredientId, kind, qtyMilli, createdAt: usedAt }));
 }
 
-/** Replaces the stored usages of the booking's orders, and returns the difference. */
-async function storeUsages({ db, clubId, festivalId, orders, bundles }: Booking): Promise<StockChange[]> {
-  const recipeOrders = orders.filter(({ lines }) => lines.some((line) => line.recipeLines.length > 0));
-  if (recipeOrders.length === 0) return [];
-
-  const bundlesByOrder = keyBy(bundles, (bundle) => bundle.orderId);
-  const usages = recipeOrders.flatMap((state) => listStockUsages(state, bundlesByOrder[state.order.id]?.records ?? []));
-  const orderIds = recipeOrders.map(({ order }) => order.id);
-  const stored = await db
+async function loadUsages({ db, clubId }: Booking, orderIds: string[]): Promise<StockUsage[]> {
+  if (orderIds.length === 0) return [];
+  return db
     .selectFrom('stockUsages')
     .selectAll()
     .where('clubId', '=', clubId)
     .where(isAnyOf('orderId', orderIds))
     .execute();
+}
+
+/** Replaces the stored usages of the booking's orders, and returns the difference. */
+async function storeUsages(booking: Booking): Promise<StockChange[]> {
+  const { db, clubId, festivalId, orders, bundles, newOrderIds } = booking;
+  const recipeOrders = orders.filter(({ lines }) => lines.some((line) => line.recipeLines.length > 0));
+  if (recipeOrders.length === 0) return [];
+
+  const bundlesByOrder = keyBy(bundles, (bundle) => bundle.orderId);
+  const usages = recipeOrders.flatMap((state) => listStockUsages(state, bundlesByOrder[state.order.id]?.records ?? []));
+  const knownOrderIds = recipeOrders.map(({ order }) => order.id).filter((id) => !newOrderIds.has(id));
+  const stored = await loadUsages(booking, knownOrderIds);
   const removed = differenceBy(stored, usages, serializeUsage);
   const added = differenceBy(usages, stored, serializeUsage);
   if (removed.length === 0 && added.length === 0) return [];

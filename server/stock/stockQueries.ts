@@ -3,6 +3,7 @@ import type { MovementCursor, MovementPage } from '@wimpel/domain/stock/stockMov
 import type { Ingredient } from '@wimpel/domain/stock/stockSettings';
 import { getStockStatus } from '@wimpel/domain/stock/stockStatus';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
+import { isAnyOf } from '../database/isAnyOf';
 import type { ClubScope } from '../database/tables';
 import { listClubSettings } from '../settings/settingQueries';
 import { MOVEMENT_FIELDS } from './tables';
@@ -14,25 +15,24 @@ export interface OversoldIngredient extends Pick<Ingredient, 'id' | 'name' | 'un
   qtyMilli: number;
 }
 
-export async function selectStockLevels(
-  { db, clubId }: ClubScope,
-  condition: RawBuilder<SqlBool>,
-): Promise<StockLevels> {
-  const rows = await db
-    .selectFrom('stockLevels')
-    .select(['ingredientId', 'qtyMilli', 'countedAt', 'isTracked'])
-    .where('clubId', '=', clubId)
-    .where(condition)
-    .execute();
-  return Object.fromEntries(rows.map(({ ingredientId, ...level }) => [ingredientId, level]));
+/** A subquery for the stock of `ingredientIds`, by default of all unarchived ingredients. Reads one row for each. */
+export function selectStockLevels({ clubId }: ClubScope, ingredientIds?: string[]): RawBuilder<StockLevels> {
+  const isRequested = ingredientIds
+    ? isAnyOf('ingredientId', ingredientIds)
+    : sql`ingredient_id in (select id from ingredients where club_id = ${clubId} and not is_archived)`;
+  return sql`(
+    select coalesce(json_object_agg(ingredient_id, json_build_object(
+      'qtyMilli', qty_milli,
+      'countedAt', to_char(counted_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+      'isTracked', is_tracked
+    )), '{}')
+    from stock_levels where club_id = ${clubId} and ${isRequested}
+  )`;
 }
 
-/** Returns the stock of the club's unarchived ingredients. Reads one row per ingredient. */
-export function loadStockLevels(scope: ClubScope): Promise<StockLevels> {
-  return selectStockLevels(
-    scope,
-    sql`ingredient_id in (select id from ingredients where club_id = ${scope.clubId} and not is_archived)`,
-  );
+export async function loadStockLevels(scope: ClubScope, ingredientIds?: string[]): Promise<StockLevels> {
+  const query = scope.db.selectNoFrom(selectStockLevels(scope, ingredientIds).as('levels'));
+  return (await query.executeTakeFirstOrThrow()).levels;
 }
 
 /** Returns the ingredients of which more was sold than was in stock. A purchase or a count resolves each. */

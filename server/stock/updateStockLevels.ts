@@ -1,10 +1,9 @@
 import { applyStockChanges, type StockChange, type StockLevels } from '@wimpel/domain/stock/stockLevels';
 import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
-import { isAnyOf } from '../database/isAnyOf';
 import type { ClubScope } from '../database/tables';
 import { upsertRows } from '../database/writeRows';
-import { selectStockLevels } from './stockQueries';
+import { loadStockLevels } from './stockQueries';
 
 /** Returns the ingredient's last count, then the movements after it, then the sum of the sales after it. */
 async function listChangesSinceCount({ db, clubId }: ClubScope, ingredientId: string): Promise<StockChange[]> {
@@ -38,7 +37,7 @@ async function listChangesSinceCount({ db, clubId }: ClubScope, ingredientId: st
 /** Applies `changes`, whose movements and usages are already stored, to the running levels. */
 export async function updateStockLevels(scope: ClubScope, changes: StockChange[]): Promise<void> {
   const ingredientIds = uniq(changes.map((change) => change.ingredientId));
-  const storedLevels = await selectStockLevels(scope, isAnyOf('ingredientId', ingredientIds));
+  const storedLevels = await loadStockLevels(scope, ingredientIds);
   let levels: StockLevels = applyStockChanges(storedLevels, changes);
 
   // A count can arrive after sales that followed it, so its level is derived again from the tables.

@@ -10,4 +10,6 @@ export interface Booking extends FestivalWrite {
   bundles: OrderBundle[];
   /** The state of those orders whose order record has arrived. */
   orders: OrderState[];
+  /** The orders whose order record is in `records`. No earlier booking had them in `orders`. */
+  newOrderIds: Set<string>;
 }

@@ -79,7 +79,7 @@ export async function bookOperations(write: FestivalWrite, operations: AdmittedO
     db,
     'operations',
     ['id', 'clubId'],
-    newOperations.map((operation) => ({ ...operation, clubId, festivalId })),
+    newOperations.map((operation) => ({ clubId, ...operation, festivalId })),
   );
   for (const { id, records, refusal, flags } of newOperations) {
     write.logChange({

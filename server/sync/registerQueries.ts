@@ -1,29 +1,53 @@
 import type { AdmittedOperation } from '@wimpel/domain/sync/admitOperations';
 import { EMPTY_ACKNOWLEDGEMENT, type Acknowledgement } from '@wimpel/domain/sync/protocol';
 import { sql } from 'kysely';
-import { isAnyOf } from '../database/isAnyOf';
 import type { FestivalScope } from '../database/tables';
 import { upsertRows } from '../database/writeRows';
 import type { RegisterRow } from './tables';
 
 export type AcknowledgementsByRegister = Map<string, Acknowledgement>;
 
-async function loadAcknowledgements(
-  { db, clubId, festivalId }: FestivalScope,
-  registerIds: string[],
-): Promise<AcknowledgementsByRegister> {
-  const rows = await db
-    .selectFrom('registers')
-    .select(['id', 'acknowledgedSequence as sequence', 'acknowledgedOperationId as operationId'])
-    .where('clubId', '=', clubId)
-    .where('festivalId', '=', festivalId)
-    .where(isAnyOf('id', registerIds))
-    .execute();
-  return new Map(rows.map(({ id, ...acknowledgement }) => [id, acknowledgement]));
+interface RegisterProgress extends Acknowledgement {
+  registerId: string;
+  /** The stored operations after the acknowledged one, by sequence. */
+  following: Acknowledgement[];
 }
 
-export async function getAcknowledgement(scope: FestivalScope, registerId: string): Promise<Acknowledgement> {
-  return (await loadAcknowledgements(scope, [registerId])).get(registerId) ?? EMPTY_ACKNOWLEDGEMENT;
+export async function getAcknowledgement(
+  { db, clubId, festivalId }: FestivalScope,
+  registerId: string,
+): Promise<Acknowledgement> {
+  const acknowledgement = await db
+    .selectFrom('registers')
+    .select(['acknowledgedSequence as sequence', 'acknowledgedOperationId as operationId'])
+    .where((builder) => builder.and({ clubId, festivalId, id: registerId }))
+    .executeTakeFirst();
+  return acknowledgement ?? EMPTY_ACKNOWLEDGEMENT;
+}
+
+async function listRegisterProgress(
+  { db, clubId, festivalId }: FestivalScope,
+  registerIds: string[],
+): Promise<RegisterProgress[]> {
+  const { rows } = await sql<RegisterProgress>`
+    select requested.id as register_id, coalesce(acknowledged_sequence, 0) as sequence,
+      acknowledged_operation_id as operation_id,
+      (select coalesce(json_agg(json_build_object('sequence', sequence, 'operationId', id) order by sequence), '[]')
+        from operations
+        where register_id = requested.id and sequence > coalesce(acknowledged_sequence, 0)
+          and club_id = ${clubId} and festival_id = ${festivalId}) as following
+    from unnest(${registerIds}::uuid[]) as requested (id)
+    left join registers on registers.id = requested.id and club_id = ${clubId} and festival_id = ${festivalId}
+  `.execute(db);
+  return rows;
+}
+
+function advanceAcknowledgement({ sequence, operationId, following }: RegisterProgress): Acknowledgement {
+  let current = { sequence, operationId };
+  for (const next of following) {
+    if (next.sequence === current.sequence + 1) current = next;
+  }
+  return current;
 }
 
 /** Moves the acknowledgement of each register in `operations` over the stored operations that follow it without a gap. */
@@ -38,25 +62,10 @@ export async function advanceRegisters(
   const registerIds = [...deviceIdsByRegister.keys()];
   if (registerIds.length === 0) return new Map();
 
-  const acknowledgements = await loadAcknowledgements(scope, registerIds);
-  const getCurrent = (registerId: string): Acknowledgement => acknowledgements.get(registerId) ?? EMPTY_ACKNOWLEDGEMENT;
-  const { rows: following } = await sql<{ registerId: string; sequence: number; operationId: string }>`
-    select acknowledged.register_id, following.sequence, following.id as operation_id
-    from unnest(${registerIds}::uuid[], ${registerIds.map((id) => getCurrent(id).sequence)}::integer[])
-      as acknowledged (register_id, sequence)
-    cross join lateral (
-      select id, sequence from operations
-      where register_id = acknowledged.register_id and sequence > acknowledged.sequence
-        and club_id = ${clubId} and festival_id = ${festivalId}
-      order by sequence
-    ) as following
-    order by following.sequence`.execute(db);
-
-  for (const { registerId, sequence, operationId } of following) {
-    if (sequence === getCurrent(registerId).sequence + 1) acknowledgements.set(registerId, { sequence, operationId });
-  }
+  const progress = await listRegisterProgress(scope, registerIds);
+  const acknowledgements = new Map(progress.map((row) => [row.registerId, advanceAcknowledgement(row)]));
   const registerRows = [...deviceIdsByRegister].map(([id, deviceId]): RegisterRow => {
-    const { sequence, operationId } = getCurrent(id);
+    const { sequence, operationId } = acknowledgements.get(id) ?? EMPTY_ACKNOWLEDGEMENT;
     return { clubId, festivalId, id, deviceId, acknowledgedSequence: sequence, acknowledgedOperationId: operationId };
   });
   await upsertRows(db, 'registers', ['id', 'festivalId', 'clubId'], registerRows);

@@ -1,4 +1,5 @@
 import type { PromotionUsage } from '@wimpel/domain/vouchers/voucherUses';
+import { sql, type RawBuilder } from 'kysely';
 import { isAnyOf } from '../database/isAnyOf';
 import type { FestivalScope } from '../database/tables';
 
@@ -15,16 +16,13 @@ export async function loadUseCounts(
   return new Map(rows.map(({ promotionId, useCounts }) => [promotionId, useCounts]));
 }
 
-/** Reads one small row per promotion, however many codes and uses it has. */
-export async function loadPromotionUsage({
-  db,
+/** A subquery that reads one small row per promotion, however many codes and uses it has. */
+export function selectPromotionUsage({
   clubId,
   festivalId,
-}: FestivalScope): Promise<Record<string, PromotionUsage>> {
-  const rows = await db
-    .selectFrom('promotionUses')
-    .select(['promotionId', 'usage'])
-    .where((builder) => builder.and({ clubId, festivalId }))
-    .execute();
-  return Object.fromEntries(rows.map(({ promotionId, usage }) => [promotionId, usage]));
+}: FestivalScope): RawBuilder<Record<string, PromotionUsage>> {
+  return sql`(
+    select coalesce(json_object_agg(promotion_id, usage), '{}') from promotion_uses
+    where club_id = ${clubId} and festival_id = ${festivalId}
+  )`;
 }

@@ -55,8 +55,9 @@ export class ClosingWriter {
   }
 
   private assignModuleId(signature: TseValues): number {
-    const isSameModule = ({ tseSerial }: TseValues): boolean => tseSerial === signature.tseSerial;
-    if (!this.modules.some(isSameModule)) this.modules.push(signature);
-    return this.modules.findIndex(isSameModule) + 1;
+    const index = this.modules.findIndex(({ tseSerial }) => tseSerial === signature.tseSerial);
+    if (index >= 0) return index + 1;
+    this.modules.push(signature);
+    return this.modules.length;
   }
 }
