@@ -1,4 +1,4 @@
-import type { FestivalEvent } from '@wimpel/domain/sync/events';
+import { PULL_EVENT_NAMES, type FestivalEvent } from '@wimpel/domain/sync/events';
 import { ApiError, ConnectionError } from '@/services/api/errors';
 import type { TokenStore } from '@/services/api/TokenStore';
 import type { NodeSelector } from '@/services/nodes/NodeSelector';
@@ -88,7 +88,7 @@ export class SyncScheduler {
   }
 
   private handleEvent(event: FestivalEvent): void {
-    if (event.name === 'settings:changed' || event.name === 'slip:failed') this.requestSync();
+    if (PULL_EVENT_NAMES.includes(event.name)) this.requestSync();
     else this.sync.applyEvent(event);
   }
 
