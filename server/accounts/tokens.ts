@@ -1,13 +1,14 @@
 import type { KeyObject } from 'node:crypto';
 import type { TokenPair } from '@wimpel/domain/accounts/authSchemas';
 import { idSchema } from '@wimpel/domain/common/schemas';
-import { DAY_MS, HOUR_MS } from '@wimpel/domain/common/time';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '@wimpel/domain/common/time';
 import { decodeJwt, errors, jwtVerify, SignJWT, type JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/HttpError';
 import { findPeer } from '../nodes/peerQueries';
 import { decodePublicKey } from '../nodes/publicKeys';
+import { cacheVerifiedToken, findVerifiedClaims } from './verifiedTokens';
 
 export type TokenUse = 'access' | 'refresh';
 
@@ -55,11 +56,15 @@ async function getTrustedKey(context: ServerContext, clubId: string, nodeId: str
 
 /** Throws unless `token` has the signature of a trusted node, the given use and time left. */
 export async function verifyToken(context: ServerContext, token: string, use: TokenUse): Promise<TokenClaims> {
+  const verifiedClaims = findVerifiedClaims(context, token, use);
+  if (verifiedClaims) return verifiedClaims;
   try {
     const claims = claimsSchema.parse(decodeJwt(token));
     const options = { algorithms: ['EdDSA'], audience: use, currentDate: new Date(context.clock.now()) };
     const getKey: JWTVerifyGetKey = ({ kid }) => getTrustedKey(context, claims.clubId, kid);
-    const { protectedHeader } = await jwtVerify(token, getKey, options);
+    const { protectedHeader, payload } = await jwtVerify(token, getKey, options);
+    const isOwnToken = protectedHeader.kid === context.node.id && claims.signInNodeId === context.node.id;
+    if (isOwnToken) cacheVerifiedToken(context, token, { claims, use, expiresAtMs: (payload.exp ?? 0) * SECOND_MS });
     if (protectedHeader.kid === claims.signInNodeId) return claims;
 
     if (use === 'refresh') throw new HttpError('unauthorized', 'refresh token is not signed by its signInNodeId');
