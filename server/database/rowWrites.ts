@@ -1,6 +1,6 @@
 import { memoize, snakeCase } from 'es-toolkit';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
-import type { Database, Tables } from './tables';
+import type { Tables } from './tables';
 
 export type Row<Table extends keyof Tables> = Insertable<Tables[Table]>;
 export type Column<Table extends keyof Tables> = keyof Tables[Table] & string;
