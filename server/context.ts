@@ -32,6 +32,8 @@ export interface ServerDependencies {
   fetchCloud: (url: string, init: RequestInit) => Promise<Response>;
   resolveAllowedAddress: AddressPolicy;
   legalLinks: LegalLinks;
+  /** Holds the built guest page. */
+  guestPageDirectory: string;
 }
 
 export interface ServerContext extends ServerDependencies {

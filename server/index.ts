@@ -1,6 +1,7 @@
 import { storeNameSchema } from '@wimpel/domain/plans/entitlement';
 import { createServer } from './createServer';
 import { ScuSigner } from './fiscal/scu/ScuSigner';
+import { GUEST_PAGE_DIRECTORY } from './guests/guestPageDirectory';
 import { createSmtpMailer } from './mail/createSmtpMailer';
 import { ALLOWED_RANGES, createAddressPolicy } from './nodes/addressPolicy';
 import { loadEnvironment } from './process/loadEnvironment';
@@ -24,6 +25,7 @@ runProgram(async () => {
     purchaseVerifiers: loadPurchaseVerifiers(environment),
     createFiscalSigner: (url) => new ScuSigner(url, createAddressPolicy(ALLOWED_RANGES[nodeKind])),
     legalLinks: { privacyPolicyUrl: environment.PRIVACY_POLICY_URL, imprintUrl: environment.IMPRINT_URL },
+    guestPageDirectory: GUEST_PAGE_DIRECTORY,
     fetchCloud: fetch,
     resolveAllowedAddress: createAddressPolicy(ALLOWED_RANGES[nodeKind]),
   });

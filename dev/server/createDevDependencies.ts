@@ -1,4 +1,5 @@
 import type { ServerDependencies } from '@wimpel/server/context';
+import { GUEST_PAGE_DIRECTORY } from '@wimpel/server/guests/guestPageDirectory';
 import { createAddressPolicy } from '@wimpel/server/nodes/addressPolicy';
 import { FakeFiscalSigner } from '../fakes/FakeFiscalSigner';
 import { FakeMailer } from '../fakes/FakeMailer';
@@ -24,6 +25,7 @@ export function createDevDependencies(databaseUrl: string): DevDependencies {
     fiscalSigner,
     createFiscalSigner: () => fiscalSigner,
     legalLinks: { privacyPolicyUrl: 'http://localhost/privacy', imprintUrl: 'http://localhost/imprint' },
+    guestPageDirectory: GUEST_PAGE_DIRECTORY,
     fetchCloud: fetch,
     resolveAllowedAddress: createAddressPolicy(['loopback'], async (name) =>
       name === 'localhost' ? ['127.0.0.1'] : [],

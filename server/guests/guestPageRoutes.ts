@@ -6,7 +6,6 @@ import { z } from 'zod';
 import type { ServerContext } from '../context';
 import type { HttpApp } from '../http/createHttpApp';
 import { getPageLanguage, sendPage } from '../pages/sendPage';
-import { GUEST_PAGE_DIRECTORY } from './guestPageDirectory';
 import { READ_CONFIG } from './publicRouteConfigs';
 
 const ENTRY_FILE_NAME = 'index.html';
@@ -34,7 +33,7 @@ const HELMET_OPTIONS = {
 };
 
 function sendUnbuiltPage(context: ServerContext, reply: FastifyReply): FastifyReply {
-  reply.log.warn(`${GUEST_PAGE_DIRECTORY} has no ${ENTRY_FILE_NAME}; "npm run build" creates it`);
+  reply.log.warn(`${context.guestPageDirectory} has no ${ENTRY_FILE_NAME}; "npm run build" creates it`);
   const { title, message } = UNBUILT_TEXTS[getPageLanguage(reply.request)];
   reply.status(503).header('refresh', RELOAD_INTERVAL_SECONDS);
   return sendPage(context, reply, { title, body: html`<p>${message}</p>` });
@@ -42,8 +41,8 @@ function sendUnbuiltPage(context: ServerContext, reply: FastifyReply): FastifyRe
 
 export function registerGuestPageRoutes(app: HttpApp, context: ServerContext): void {
   app.get('/guest/:clubId/:festivalId', { config: READ_CONFIG, helmet: HELMET_OPTIONS }, (_request, reply) =>
-    existsSync(path.join(GUEST_PAGE_DIRECTORY, ENTRY_FILE_NAME))
-      ? reply.sendFile(ENTRY_FILE_NAME, GUEST_PAGE_DIRECTORY)
+    existsSync(path.join(context.guestPageDirectory, ENTRY_FILE_NAME))
+      ? reply.sendFile(ENTRY_FILE_NAME, context.guestPageDirectory)
       : sendUnbuiltPage(context, reply),
   );
 
@@ -51,6 +50,6 @@ export function registerGuestPageRoutes(app: HttpApp, context: ServerContext): v
   app.get(
     '/guest-assets/*',
     { config: READ_CONFIG, schema: { params: z.object({ '*': z.string() }) } },
-    ({ params }, reply) => reply.sendFile(params['*'], GUEST_PAGE_DIRECTORY, { maxAge: '30d', immutable: true }),
+    ({ params }, reply) => reply.sendFile(params['*'], context.guestPageDirectory, { maxAge: '30d', immutable: true }),
   );
 }

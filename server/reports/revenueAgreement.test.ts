@@ -29,7 +29,7 @@ describe.each(range(1, 7))('random festival %i', (seed) => {
     const report = { ...(await getReport(festival)), waiting: await getReport(festival, 'waiting') };
     const days = uniq(report.hours.map((hour) => hour.businessDay));
     const dayReports = await Promise.all(days.map((day) => getReport(festival, `overview?from=${day}&to=${day}`)));
-    const tables = listCsvTables(buildChapters({ report, costYears: [] }, ENGLISH_WORDING));
+    const tables = listCsvTables(buildChapters({ report, costYears: [], signatures: [] }, ENGLISH_WORDING));
     const sumRevenue = (rows) => sumBy(rows, (row) => row.revenueCents);
     const sumTable = (title) =>
       sumRevenueColumn(

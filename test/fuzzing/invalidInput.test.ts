@@ -1,4 +1,5 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
+import path from 'node:path';
 import { operationSchema } from '@wimpel/domain/sync/operation';
 import { recordSchema } from '@wimpel/domain/sync/records';
 import { HttpError } from '@wimpel/server/http/HttpError';
@@ -28,6 +29,8 @@ const offlineVerifier = createAppleVerifier({
 
 // The server may connect to no host, whatever a generated input names.
 const { server, routes } = await startServerWithRoutes({
+  // The page's template, which exists without a build.
+  guestPageDirectory: path.resolve('guest/public'),
   purchaseVerifiers: { apple: offlineVerifier, google: offlineVerifier },
   resolveAllowedAddress: (host) => Promise.reject(new HttpError('addressNotAllowed', `host ${host} is not allowed`)),
 });

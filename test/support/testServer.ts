@@ -18,7 +18,10 @@ export async function startTestServer(overrides = {}) {
     logLevel: 'error',
     ...overrides,
   };
-  let server = await createServer(dependencies);
+  let server = await createServer(dependencies).catch(async (error) => {
+    if (!overrides.databaseUrl) await dropDatabase(dependencies.databaseUrl);
+    throw error;
+  });
   const url = await server.app.listen({ host: '127.0.0.1', port: 0 });
 
   return {
