@@ -20,7 +20,7 @@ function payAdjusted(scenario, quantities, tableNo = 7) {
   scenario.write((context) => {
     const { records, selections } = adjustGuestOrder(
       scenario.state.lines.map((line, index) => ({ line, qty: quantities[index] })),
-      { tableNo, reason: 'Changed', changedAt: toTimestamp(scenario.timeMs) },
+      { order: scenario.state.order, tableNo, reason: 'Changed', changedAt: toTimestamp(scenario.timeMs) },
       context.createId,
     );
     return [

@@ -1,10 +1,13 @@
 import { RuleError } from '../common/RuleError';
 import type { CreateId } from '../common/schemas';
 import { createCancellation, createLineChange, createTableMove } from '../orders/lineActions';
+import type { Order } from '../orders/orderRecords';
 import type { LineSelection } from '../orders/orderState';
-import { filterRecords, type ImmutableRecord } from '../sync/records';
+import { filterRecords, type ImmutableRecord, type Stamped } from '../sync/records';
+import { copyGuestOrder } from './guestOrderCopy';
 
 interface Adjustment {
+  order: Stamped<Order>;
   tableNo: number;
   reason: string;
   changedAt: string;
@@ -56,7 +59,7 @@ export function adjustGuestOrder(
 ): PreparedPayment {
   const results = quantities.map((selection) => adjustLine(selection, adjustment, createId));
   return {
-    records: results.flatMap((result) => result.records),
+    records: [copyGuestOrder(adjustment.order), ...results.flatMap((result) => result.records)],
     selections: results.flatMap((result) => result.selections),
   };
 }

@@ -70,6 +70,7 @@ export function getRecordRequirements(
       return { permission: 'takeCash', modules: [] };
     case 'shiftClosing':
       return { permission: record.isRemote ? 'manageCash' : 'takeCash', modules: [] };
+    case 'guestOrderCopy':
     case 'cashBookEntry':
     case 'review':
       return { permission: 'manageCash', modules: [] };

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { roleSchema } from '../accounts/permissions';
 import { LIMITS } from '../common/limits';
 import { counterSchema, idSchema, timestampSchema } from '../common/schemas';
+import { restoreGuestOrder } from '../guests/guestOrderCopy';
 import { recordSchema, type ImmutableRecord, type StampedRecord } from './records';
 
 /** The fields that a node needs in order to store even an invalid operation. */
@@ -49,6 +50,8 @@ interface StampSource {
 export function stampRecords(operation: StampSource, registerId: string, receivedAt: string | null): StampedRecord[] {
   const { id: operationId, authorId, createdAt } = operation;
   const stamp = { operationId, registerId, authorId, createdAt, receivedAt };
-  // Not a spread, because V8 is many times slower at adding properties after one.
-  return operation.records.map((record) => Object.assign({}, record, stamp));
+  return operation.records.map((record) =>
+    // Not a spread, because V8 is many times slower at adding properties after one.
+    record.type === 'guestOrderCopy' ? restoreGuestOrder(record) : Object.assign({}, record, stamp),
+  );
 }

@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import { compareStrings } from '../common/compareStrings';
 import { fiscalSignatureSchema } from '../fiscal/fiscalSignature';
+import { guestOrderCopySchema, type GuestOrderCopy } from '../guests/guestOrderCopy';
 import {
   cancellationSchema,
   deliverySchema,
@@ -19,6 +20,7 @@ import { stockMovementSchema } from '../stock/stockMovement';
 
 export const recordSchema = z.discriminatedUnion('type', [
   orderSchema,
+  guestOrderCopySchema,
   lineReplacementSchema,
   deliverySchema,
   deliveryUndoSchema,
@@ -52,7 +54,7 @@ export interface RecordStamp {
 }
 
 export type Stamped<Body> = Body & RecordStamp;
-export type StampedRecord = Stamped<ImmutableRecord>;
+export type StampedRecord = Stamped<Exclude<ImmutableRecord, GuestOrderCopy>>;
 
 export function filterRecords<Item extends { type: RecordType }, Type extends RecordType>(
   records: readonly Item[],

@@ -26,7 +26,11 @@ export function useGuestPayment({ order, lines }: OrderState): GuestPayment {
     quantities,
     (receipt) => router.replace(`/receipt/${receipt.id}?isNew=true&isGuestOrder=true`),
     (currentQuantities, { createdAt, createId }) =>
-      adjustGuestOrder(currentQuantities, { tableNo, reason: t('bill.changeReason'), changedAt: createdAt }, createId),
+      adjustGuestOrder(
+        currentQuantities,
+        { order, tableNo, reason: t('bill.changeReason'), changedAt: createdAt },
+        createId,
+      ),
   );
 
   return {

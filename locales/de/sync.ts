@@ -32,6 +32,7 @@ export const sync: typeof en.sync = {
   orderForTable: 'Bestellung für Tisch {{tableNo}}',
   recordTypes: {
     order: 'Bestellung',
+    guestOrderCopy: 'Gastbestellung',
     orderHold: 'Bestellung gestoppt',
     orderRelease: 'Bestellung freigegeben',
     lineReplacement: 'Geänderte Bestellung',

@@ -30,6 +30,7 @@ export const sync = {
   orderForTable: 'Order for table {{tableNo}}',
   recordTypes: {
     order: 'Order',
+    guestOrderCopy: 'Guest order',
     orderHold: 'Order held',
     orderRelease: 'Order released',
     lineReplacement: 'Changed order',

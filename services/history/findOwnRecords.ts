@@ -32,13 +32,14 @@ async function searchRegister(
     const operations = await readOperations(log, Math.max(0, sequence - READ_WINDOW_SIZE), sequence);
     const records = operations
       .filter(({ id }) => !refusedIds.has(id))
-      .flatMap((operation) => stampRecords(operation, identity.registerId, null));
+      .flatMap((operation) => stampRecords(operation, identity.registerId, null))
+      .filter((record) => record.registerId === identity.registerId);
     found.push(...records.filter(matches).reverse());
   }
   return found;
 }
 
-/** Searches what this device wrote, newest first, without refused operations. It needs no connection. */
+/** Searches what this device wrote, newest first, without refused operations and guest orders. It needs no connection. */
 export async function findOwnRecords(
   { registers, identity }: FestivalReplica,
   search: RecordSearch,
