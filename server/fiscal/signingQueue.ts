@@ -3,6 +3,7 @@ import type { Festival } from '@wimpel/domain/festivals/festival';
 import { isFiscalRecord } from '@wimpel/domain/fiscal/listTransactions';
 import { isSigningRequired, listSigningPeriods } from '@wimpel/domain/fiscal/signingPeriods';
 import type { AdmittedOperation } from '@wimpel/domain/sync/admitOperations';
+import { stampRecords } from '@wimpel/domain/sync/operation';
 import { isEqual } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { FestivalScope } from '../database/tables';
@@ -26,17 +27,21 @@ export interface QueuedRecord {
 
 async function enqueuePage(scope: SigningScope, afterVersion: number, lastVersion: number): Promise<void> {
   const { db, clubId, festivalId, festival, club } = scope;
-  const { rows: operations } = await sql<Pick<AdmittedOperation, 'records' | 'createdAt'>>`
-    select records, created_at from changes
+  const { rows: operations } = await sql<
+    Pick<AdmittedOperation, 'id' | 'registerId' | 'authorId' | 'createdAt' | 'records'>
+  >`
+    select operation.* from changes
     cross join lateral (
-      select records, created_at from operations where id = changes.entity_id and club_id = ${clubId} offset 0
+      select id, register_id, author_id, created_at, records from operations
+      where id = changes.entity_id and club_id = ${clubId} offset 0
     ) as operation
     where club_id = ${clubId} and version > ${afterVersion} and version <= ${lastVersion}
       and festival_id = ${festivalId} and entity_type = 'operation'
     order by version`.execute(db);
   const recordIds = operations
-    .filter(({ createdAt }) => isSigningRequired(festival, createdAt))
-    .flatMap(({ records }) => records.filter(isFiscalRecord).map((record) => record.id));
+    .flatMap((operation) => stampRecords(operation, operation.registerId, null))
+    .filter((record) => isFiscalRecord(record) && isSigningRequired(festival, record.createdAt))
+    .map((record) => record.id);
   if (recordIds.length === 0) return;
 
   const { entries } = await loadJournal(scope, recordIds, club.isSmallBusiness);

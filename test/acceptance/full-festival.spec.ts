@@ -131,6 +131,7 @@ test('a club runs a whole festival in German on the smallest phone', async ({ op
     await admin.press(/^Finanzamt und Buchhaltung/);
     const { cashpointclosing } = parseDsfinvk(await admin.readSharedFile('DSFinV-K exportieren'));
     await admin.captureScreen('23-exports');
-    expect(cashpointclosing.map((closing) => closing.Z_SE_BARZAHLUNGEN).sort()).toEqual(['23,50', '4,00']);
+    // The register of the guest orders takes no cash.
+    expect(cashpointclosing.map((closing) => closing.Z_SE_BARZAHLUNGEN).sort()).toEqual(['0,00', '23,50', '4,00']);
   });
 });
