@@ -5,7 +5,8 @@ import path from 'node:path';
 /** Starts the real server as a child process on loopback, for tests that kill it and for benchmarks. */
 export async function startServerProcess(options) {
   const child = fork(path.join(__dirname, 'serverProcessEntry.ts'), [JSON.stringify({ port: 0, ...options })], {
-    execArgv: ['--require', 'tsx/cjs'],
+    // The heap limit is that of `npm start`.
+    execArgv: ['--max-old-space-size=1024', '--require', 'tsx/cjs'],
   });
   const exited = once(child, 'exit');
   const [url] = await Promise.race([once(child, 'message'), exited]);
