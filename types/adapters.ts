@@ -42,6 +42,7 @@ export interface CoreAdapters {
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   connectRealtime: (options: RealtimeOptions) => RealtimeConnection;
   clock: Clock;
+  /** Returns a version 7 UUID. It starts with the time, so that inserts stay fast as the nodes' indexes grow. */
   createId: CreateId;
 }
 

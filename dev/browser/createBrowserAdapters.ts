@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit';
 import { Asset } from 'expo-asset';
-import { v4 as createUuid } from 'uuid';
+import { v7 as createUuid } from 'uuid';
 import { connectSocket } from '@/services/sync/connectSocket';
 import type { Adapters } from '@/types/adapters';
 import { BrowserDatePicker } from './BrowserDatePicker';

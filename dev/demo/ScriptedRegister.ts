@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { Role } from '@wimpel/domain/accounts/permissions';
 import { toTimestamp } from '@wimpel/domain/common/time';
 import { createOrder } from '@wimpel/domain/orders/createOrder';
@@ -15,13 +14,14 @@ import {
 import { stampRecords, type Operation } from '@wimpel/domain/sync/operation';
 import type { PushRequest } from '@wimpel/domain/sync/protocol';
 import type { ImmutableRecord, StampedRecord } from '@wimpel/domain/sync/records';
+import { v7 as createUuid } from 'uuid';
 import { createSeedLines, type LineSeed } from './createSeedLines';
 import type { SeededFestival } from './seedClub';
 
 /** Writes operations as a device does, but at given times and without storage. For demo data, tests and benchmarks. */
 export class ScriptedRegister {
-  readonly registerId: string = randomUUID();
-  readonly deviceId: string = randomUUID();
+  readonly registerId: string = createUuid();
+  readonly deviceId: string = createUuid();
   state: RegisterState = INITIAL_REGISTER_STATE;
   private sequence = 0;
   private readonly operations: Operation[] = [];
@@ -32,10 +32,10 @@ export class ScriptedRegister {
   ) {}
 
   write(timeMs: number, buildRecords: (context: RegisterContext) => ImmutableRecord[]): StampedRecord[] {
-    const records = buildRecords({ register: this.state, createId: randomUUID });
+    const records = buildRecords({ register: this.state, createId: createUuid });
     this.sequence += 1;
     const operation: Operation = {
-      id: randomUUID(),
+      id: createUuid(),
       sequence: this.sequence,
       authorId: this.seeded.userIds[this.role],
       createdAt: toTimestamp(timeMs),

@@ -1,12 +1,12 @@
 import type { RecordStamp, StampedRecord } from '../sync/records';
 
 export const REGISTER_SERIAL_PREFIX = 'WIMPEL-';
-/** 74 random bits of the UUID. The serial then fits one line of a narrow receipt. */
+/** The UUID without its timestamp. The serial then fits one line of a narrow receipt. */
 const SERIAL_DIGIT_COUNT = 20;
 
-/** Returns the serial for receipts, the module and the tax office. Its digits start with the register code. */
+/** Returns the serial for receipts, the module and the tax office. Its digits end with the register code. */
 export function getRegisterSerial(registerId: string): string {
-  return REGISTER_SERIAL_PREFIX + registerId.replaceAll('-', '').slice(0, SERIAL_DIGIT_COUNT).toUpperCase();
+  return REGISTER_SERIAL_PREFIX + registerId.replaceAll('-', '').slice(-SERIAL_DIGIT_COUNT).toUpperCase();
 }
 
 /** A node serves many festivals, so the guest orders that it writes form one register per festival. */

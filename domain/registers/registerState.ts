@@ -88,5 +88,5 @@ export function ensureOpenShift(context: RegisterContext): { shiftId: string; re
 
 /** Returns the short name that people see. Registers are created offline, so they cannot be numbered. */
 export function getRegisterCode(registerId: string): string {
-  return registerId.slice(0, 5).toUpperCase();
+  return registerId.slice(-5).toUpperCase();
 }

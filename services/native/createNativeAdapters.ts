@@ -1,8 +1,9 @@
 import './intlPolyfills';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
 import { openSettings } from 'expo-linking';
 import { Share } from 'react-native';
+import { v7 as createUuid } from 'uuid';
 import { connectSocket } from '@/services/sync/connectSocket';
 import type { Adapters } from '@/types/adapters';
 import { createStoreEntitlements } from './createStoreEntitlements';
@@ -24,7 +25,7 @@ export function createNativeAdapters(serverUrl: string): Adapters {
     fetch: (url, init) => fetch(url, init),
     connectRealtime: connectSocket,
     clock: Date,
-    createId: () => randomUUID().toLowerCase(),
+    createId: () => createUuid({ random: getRandomValues(new Uint8Array(16)) }),
     DatePicker: NativeDatePicker,
     QrCamera: NativeQrCamera,
     entitlements: createStoreEntitlements(),

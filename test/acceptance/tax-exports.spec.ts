@@ -5,7 +5,7 @@ import { parseDatev, parseDsfinvk } from '../support/readExports';
 
 test.beforeEach(({ festival }) =>
   bookClosedShift(festival, (register) => {
-    writeSale(register, [[6, 'Beer']]);
+    writeSale(register, [[6, 'Beer']], { timeMs: Date.now() - 1 });
     writeCashEntry(register);
   }),
 );

@@ -54,7 +54,7 @@ export function returnSteins(count) {
 export class OrderScenario {
   records = [];
   register = INITIAL_REGISTER_STATE;
-  registerId = 'abcde000-0000-4000-8000-000000000000';
+  registerId = '00000000-0000-7000-8000-0000000abcde';
 
   constructor(lines, { tableNo = 7, startedAt = '2027-07-10T18:00:00.000Z', club = {} } = {}) {
     this.club = { ...CLUB_DEFAULTS, name: 'Musikverein', ...club };

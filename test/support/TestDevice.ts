@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { createOrder } from '@wimpel/domain/orders/createOrder';
 import { createDelivery } from '@wimpel/domain/orders/lineActions';
 import { calculateDueCents, isLineDue, listTableLines } from '@wimpel/domain/orders/tables';
 import { createPayment } from '@wimpel/domain/receipts/createPayment';
+import { v7 as createUuid } from 'uuid';
 import { createSeedLines } from '@/dev/demo/createSeedLines';
 import { Client } from '@/services/Client';
 import { connectSocket } from '@/services/sync/connectSocket';
@@ -17,7 +17,7 @@ export function createCoreAdapters(server) {
     fetch: server.fetch ?? fetch,
     connectRealtime: server.connectRealtime ?? connectSocket,
     clock: server.clock ?? Date,
-    createId: () => randomUUID(),
+    createId: () => createUuid(),
   };
 }
 
