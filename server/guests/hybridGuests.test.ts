@@ -68,7 +68,7 @@ describe('a guest order that the on-site node never replicated', () => {
   });
 
   it('gets its slip from the cloud', async ({ nodes, hybrid }) => {
-    await hybrid.cloud.runWrite((write) => savePrinterSetting(write, hybrid.cloud.menu, { port: 9100 }));
+    await hybrid.cloud.runWrite((write) => savePrinterSetting(write, hybrid.cloud.menu, { port: 1 }));
 
     await payAfterFailover(nodes, hybrid);
 

@@ -3,6 +3,7 @@ import { expect } from 'vitest';
 import { createFakeEntitlements } from '@/dev/fakes/createFakeEntitlements';
 import { PurchaseService } from '@/services/plans/PurchaseService';
 import { it as hybridTest } from '@/test/support/hybridTest';
+import { savePrinterSetting } from '@/test/support/printingFixtures';
 import { createTestFestival } from '@/test/support/testFestival';
 import { createPairingCode } from '../nodes/pairing/pairingCodes';
 import { pairWithCloud } from '../nodes/pairing/pairWithCloud';
@@ -53,6 +54,20 @@ it('releases a held order when the unlock arrives by replication', async ({ node
   await nodes.replicate();
 
   expect([await countHeldOrders(cloud), await countHeldOrders(onSite)]).toEqual([0, 0]);
+});
+
+it('writes the slip of a held order when the unlock arrives by replication', async ({
+  nodes,
+  hybrid: { cloud, onSite },
+}) => {
+  await onSite.runWrite((write) => savePrinterSetting(write, onSite.menu, { port: 1 }));
+  await onSite.bookCompleteOrders(50);
+  await onSite.bookOrder(4, [[1, 'Sausage']]);
+  await cloud.unlockWithPlan('festival_ticket');
+
+  await nodes.replicate();
+
+  expect(await onSite.listRows('slips')).toMatchObject([{ content: { kind: 'order', tableNo: 4 } }]);
 });
 
 it('releases an order that only one node has held', async ({ nodes, hybrid }) => {

@@ -5,5 +5,6 @@ import { createNodeOperation } from './createNodeOperation';
 
 /** Books records that the node itself writes, as one operation, so that they replicate like a device's. */
 export async function writeNodeRecords(write: FestivalWrite, records: ImmutableRecord[]): Promise<void> {
-  await bookOperations(write, [createNodeOperation(write, records)]);
+  // They are this node's own, even if merging the other node's changes has caused them.
+  await bookOperations({ ...write, sourceNodeId: null }, [createNodeOperation(write, records)]);
 }
