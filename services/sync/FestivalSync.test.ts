@@ -142,6 +142,22 @@ it('drops a paid order from the device after two hours', async ({ server, festiv
   expect(device.view.orders).toEqual([]);
 });
 
+it('keeps an undelivered order when the device clock jumps ahead while offline', async ({ server, festival }) => {
+  let skewMs = 0;
+  const fetchMock = vi.fn(fetch);
+  const clock = { now: () => server.clock.now() + skewMs };
+  const device = await festival.startDevice('waiter', { fetch: fetchMock, clock });
+  await device.takeOrder(7, [[1, 'Beer']]);
+  await device.payTable(7);
+  await device.sync();
+
+  skewMs = DAY_MS;
+  fetchMock.mockRejectedValue(new Error('offline'));
+  await expect(device.sync()).rejects.toThrow();
+
+  expect(device.listLines(7)).toMatchObject([{ pendingQty: 1 }]);
+});
+
 it('brings a filter that was set offline to the user’s other device', async ({ festival }) => {
   const device = await festival.startDevice('counter');
   const selection = { categoryIds: [festival.menu.categories[0].id], articleIds: [] };

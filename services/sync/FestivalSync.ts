@@ -56,7 +56,6 @@ export class FestivalSync {
       } catch (error) {
         this.wasInterrupted = true;
         this.replica.applyOwnOperations();
-        this.pruneOrders();
         this.replica.setConnection(getFailureStatus(error));
         throw error;
       }
@@ -155,6 +154,7 @@ export class FestivalSync {
     this.replica.updateView();
   }
 
+  /** Runs only after a pull has corrected the clock, because no later pull returns a pruned order that is unchanged. */
   private pruneOrders(): void {
     const queuedOrderIds = new Set(this.replica.listQueuedRecords().flatMap(getOrderIds));
     this.replica.cache.orders.prune(this.services.clock.now(), queuedOrderIds);
