@@ -11,9 +11,13 @@ type UnroutedDraft = Pick<SlipRecord, 'slipId' | 'userId' | 'requestedAt' | 'iss
 export type SlipDraft = UnroutedDraft & Pick<SlipRecord, 'printerId'>;
 
 function groupEntries(entries: KitchenEntry[], destination: string): UnroutedDraft[] {
-  const entriesBySlipId = groupBy(entries, ({ sourceId, kind, fromTableNo, tableNo }) =>
-    createNameBasedUuid([destination, kind, fromTableNo, tableNo].join('/'), sourceId),
-  );
+  const entriesBySourceId = groupBy(entries, (entry) => entry.sourceId);
+  const entriesBySlipId = groupBy(entries, ({ sourceId, kind, fromTableNo, tableNo }) => {
+    // A held order can be moved before one node releases it, so its first slip's id must not depend on the table.
+    const isFirstOrderSlip = kind === 'order' && tableNo === entriesBySourceId[sourceId]?.[0]?.tableNo;
+    const tableNos = isFirstOrderSlip ? [] : [fromTableNo, tableNo];
+    return createNameBasedUuid([destination, kind, ...tableNos].join('/'), sourceId);
+  });
   return Object.entries(entriesBySlipId).flatMap(([slipId, group]) => {
     if (!group[0]) return [];
     const { kind, tableNo, fromTableNo, guestCode, userId, issuedAt } = group[0];
