@@ -12,7 +12,7 @@ export interface Checkpoint extends Pick<PullResponse, 'cursor' | 'version'> {
   totals: FestivalTotals;
 }
 
-/** What the device has pulled of one festival. Stored data is never behind the stored checkpoint. */
+/** What the device has pulled of one festival. A crash while it is saved leaves no checkpoint, which leads to a snapshot. */
 export class FestivalCache {
   readonly settings: SettingsCache;
   readonly orders: OrderCache;
@@ -40,18 +40,24 @@ export class FestivalCache {
   /** Call before replacing the data, so that a crash in between leads to another snapshot. */
   async clearCheckpoint(): Promise<void> {
     this.checkpoint = null;
-    await this.storage.removeItem(this.checkpointKey);
-    this.storedCheckpoint = null;
+    await this.removeStoredCheckpoint();
   }
 
   save(): Promise<void> {
     return this.saveMutex.runExclusive(async () => {
       const { checkpoint } = this;
+      const hasNewCursor = checkpoint !== null && checkpoint.cursor !== this.storedCheckpoint?.cursor;
+      if (hasNewCursor) await this.removeStoredCheckpoint();
       await this.settings.save();
       await this.orders.save();
-      if (!checkpoint || checkpoint.cursor === this.storedCheckpoint?.cursor) return;
+      if (!hasNewCursor) return;
       await writeJson(this.storage, this.checkpointKey, checkpoint);
       this.storedCheckpoint = checkpoint;
     });
+  }
+
+  private async removeStoredCheckpoint(): Promise<void> {
+    await this.storage.removeItem(this.checkpointKey);
+    this.storedCheckpoint = null;
   }
 }

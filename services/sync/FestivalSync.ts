@@ -120,7 +120,7 @@ export class FestivalSync {
     const unsentSettings = compact([findUnsentFilter(replica)]);
     replica.cache.settings.replace(pages.flatMap((page) => page.settings));
     replica.cache.settings.merge(unsentSettings);
-    replica.cache.orders.replaceOpenOrders(pages.flatMap((page) => page.orders));
+    replica.cache.orders.replace(pages.flatMap((page) => page.orders));
     replica.applyOwnOperations();
     this.setCheckpoint(lastPage);
   }

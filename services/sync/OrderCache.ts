@@ -57,11 +57,9 @@ export class OrderCache {
     }
   }
 
-  /** Replaces the open orders with those of a snapshot, which never contains complete ones. */
-  replaceOpenOrders(bundles: OrderBundle[]): void {
-    for (const { orderId, state } of this.orders.values()) {
-      if (!state || !isOrderComplete(state)) this.remove(orderId);
-    }
+  /** Complete orders are removed too, because the node of the snapshot may lack the records that completed them. */
+  replace(bundles: OrderBundle[]): void {
+    for (const orderId of this.orders.keys()) this.remove(orderId);
     for (const { orderId, records } of bundles) this.setRecords(orderId, records);
   }
 

@@ -9,9 +9,9 @@ import { filterKeys, readManyJson } from '@/services/storage/jsonStorage';
 import type { KeyValueStorage } from '@/types/adapters';
 import { DirtyKeys } from './DirtyKeys';
 
-/** Sixteen buckets keep each stored value small, even with the largest menu. */
+/** Sixteen buckets keep each stored value small, even with the largest menu. Only the end of an id is random. */
 function getBucket(setting: Setting): string {
-  return setting.id.charAt(0);
+  return setting.id.slice(-1);
 }
 
 export class SettingsCache {
