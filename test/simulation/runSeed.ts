@@ -1,5 +1,7 @@
 import { HOUR_MS, SECOND_MS } from '@wimpel/domain/common/time';
 import { hasPermission } from '@wimpel/domain/accounts/permissions';
+import { runFestivalWrite } from '@wimpel/server/changes/runFestivalWrite';
+import { releaseHeldOrders } from '@wimpel/server/plans/releaseHeldOrders';
 import { partition } from 'es-toolkit';
 import { backUpDatabase, restoreDatabase } from '../support/databaseBackup';
 import { replicateAll } from '../support/pairedNodes';
@@ -89,6 +91,7 @@ async function recover({ cloud, onSite, devices, disks, network, replicationCont
     if (device.view.queue.length > 0) await device.sync();
   }
   await replicateAll(replicationContext);
+  await runFestivalWrite(cloud.context, festival, releaseHeldOrders);
   await recoverSigning(replicationContext, festival);
   for (const device of devices) await device.sync();
 

@@ -17,11 +17,13 @@ const NODE_LOCAL_TABLES = [
   'signing_states',
 ];
 
-const RUNNING_SUM_TABLES = ['report_totals', 'report_articles', 'report_waits'];
+const RUNNING_SUM_TABLES = ['report_totals', 'report_articles', 'report_waits', 'promotion_uses'];
 
 /** A sum that returned to zero leaves a row only on a node that booked its parts in separate transactions. */
 function hasNonZeroSum(row) {
-  return Object.values(omit(row, ['seconds'])).some((value) => typeof value === 'number' && value !== 0);
+  return Object.values(omit(row, ['seconds']))
+    .flat()
+    .some((value) => typeof value === 'number' && value !== 0);
 }
 
 /** An operation that reached both nodes directly has an arrival time on each. */
