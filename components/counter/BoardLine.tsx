@@ -14,6 +14,8 @@ import { SPACING, TOUCH_TARGET } from '@/constants/theme';
 import type { DeliveryActions } from '@/hooks/counter/useDeliveries';
 import { describeLineOptions } from '@/utils/describeLineOptions';
 
+const QUANTITY_WIDTH = 40;
+
 interface BoardLineProps {
   line: LineState;
   actions: DeliveryActions;
@@ -23,7 +25,7 @@ export function BoardLine({ line, actions }: BoardLineProps): ReactElement {
   const { t } = useTranslation();
   const isDelivered = line.pendingQty === 0;
   const qty = isDelivered ? line.qty - line.cancelledQty : line.pendingQty;
-  const minLabelWidth = useMinLabelWidth(line.name);
+  const minLabelWidth = QUANTITY_WIDTH + useMinLabelWidth(line.name, 'title');
   const color = isDelivered ? 'muted' : 'text';
 
   function toggleDelivered(): void {
@@ -58,6 +60,7 @@ export function BoardLine({ line, actions }: BoardLineProps): ReactElement {
         <Row gap="none">
           {line.pendingQty > 1 && (
             <Chip
+              isCompact
               icon="checkmark"
               label="1"
               accessibilityLabel={t('counter.deliverOne', { name: line.name })}

@@ -13,6 +13,7 @@ import type { PaymentState } from '@/hooks/bill/usePayment';
 import { useFormatMoney } from '@/hooks/useLanguage';
 import { useLayout } from '@/hooks/useLayout';
 import { PaymentControls } from './PaymentControls';
+import { PaymentResult } from './PaymentResult';
 
 interface PaymentLayoutProps {
   payment: PaymentState;
@@ -25,19 +26,22 @@ export function PaymentLayout({ payment, children }: PaymentLayoutProps): ReactE
   const { t } = useTranslation();
   const { isWide, isShort } = useLayout();
   const amount = useFormatMoney()(Math.abs(payment.dueCents));
-  const controls = <PaymentControls payment={payment} />;
-  // The button sits where "Send & pay" was, and another device can change the total at any moment.
-  const payButton = (
-    <DoubleTapGuard resetKey={payment.totalCents}>
-      <Button
-        variant="confirm"
-        maxScale={BAR_MAX_SCALE}
-        icon="checkmark"
-        label={t(payment.dueCents < 0 ? 'payment.payOut' : 'payment.take', { amount })}
-        isDisabled={!payment.canPay}
-        onPress={payment.pay}
-      />
-    </DoubleTapGuard>
+  const controls = payment.totalCents >= 0 && <PaymentControls payment={payment} />;
+  const footer = (
+    <>
+      <PaymentResult payment={payment} isCompact={isShort} />
+      {/* The button sits where "Send & pay" was, and another device can change the total at any moment. */}
+      <DoubleTapGuard resetKey={payment.totalCents}>
+        <Button
+          variant="confirm"
+          maxScale={BAR_MAX_SCALE}
+          icon="checkmark"
+          label={t(payment.dueCents < 0 ? 'payment.payOut' : 'payment.take', { amount })}
+          isDisabled={!payment.canPay}
+          onPress={payment.pay}
+        />
+      </DoubleTapGuard>
+    </>
   );
 
   if (isWide) {
@@ -45,16 +49,16 @@ export function PaymentLayout({ payment, children }: PaymentLayoutProps): ReactE
       <Row fills gap="none" align="stretch">
         <ScrollBody>{children}</ScrollBody>
         <SidePanel>
-          <ScrollBody footer={payButton}>{controls}</ScrollBody>
+          <ScrollBody footer={footer}>{controls}</ScrollBody>
         </SidePanel>
       </Row>
     );
   }
   if (isShort) {
     return (
-      <ScrollBody footer={payButton}>
+      <ScrollBody footer={footer}>
         {children}
-        <Card style={styles.fullWidthCard}>{controls}</Card>
+        {controls && <Card style={styles.fullWidthCard}>{controls}</Card>}
       </ScrollBody>
     );
   }
@@ -63,7 +67,7 @@ export function PaymentLayout({ payment, children }: PaymentLayoutProps): ReactE
       <ScrollBody>{children}</ScrollBody>
       <BottomBar isPanel>
         {controls}
-        {payButton}
+        {footer}
       </BottomBar>
     </>
   );

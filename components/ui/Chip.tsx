@@ -14,6 +14,7 @@ interface ChipProps {
   icon?: IconName;
   /** Shares the row's free space with its neighbours. */
   grows?: boolean;
+  isCompact?: boolean;
   accessibilityLabel?: string;
 }
 
@@ -24,6 +25,7 @@ export function Chip({
   isSelected = false,
   icon,
   grows,
+  isCompact,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
   const styles = useStyles();
@@ -35,7 +37,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : isSelected}
       hitSlop={SPACING.xs}
       onPress={() => onPress()}
-      style={[styles.chip, grows && styles.growing, isSelected && styles.selected]}
+      style={[styles.chip, grows && styles.growing, isCompact && styles.compact, isSelected && styles.selected]}
     >
       {icon && <Icon name={icon} size={17} color={color} />}
       <Text variant="label" weight="semibold" color={color} maxScale={1.5} style={styles.label}>
@@ -59,6 +61,7 @@ const useStyles = createStyles((colors) => ({
     backgroundColor: colors.card,
   },
   growing: { flexGrow: 1, minWidth: 40, justifyContent: 'center', paddingHorizontal: SPACING.xs },
+  compact: { gap: 2, paddingHorizontal: SPACING.sm },
   selected: { borderColor: BRAND.primary, backgroundColor: BRAND.primary },
   label: { flexShrink: 1 },
 }));

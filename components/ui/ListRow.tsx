@@ -1,11 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '@/constants/theme';
+import { useTheme } from '@/contexts/ThemeContext';
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text, type ForegroundColor } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 import { useMinLabelWidth } from './useMinLabelWidth';
+
+/** With larger text, the title needs the chevron's width. */
+const CHEVRON_MAX_FONT_SCALE = 1.75;
 
 interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label'> {
   title: string;
@@ -31,6 +35,8 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const minTitleWidth = useMinLabelWidth(title);
+  const { fontScale } = useTheme();
+  const hasChevron = !accessibilityProps.role && fontScale <= CHEVRON_MAX_FONT_SCALE;
   const content = (
     <>
       {leading}
@@ -59,7 +65,7 @@ export function ListRow({
   return (
     <Touchable onPress={() => onPress()} style={styles.row} {...accessibilityProps}>
       {content}
-      {!accessibilityProps.role && <Icon name="chevron-forward" size={18} color="muted" />}
+      {hasChevron && <Icon name="chevron-forward" size={18} color="muted" />}
     </Touchable>
   );
 }

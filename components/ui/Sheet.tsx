@@ -82,6 +82,9 @@ export function Sheet({
           accessibilityRole={null}
           accessibilityLabel={null}
           enablePanDownToClose={!ignoresGestures}
+          enableOverDrag={false}
+          // Also removes the padding that is reserved for dragging beyond the top.
+          overDragResistanceFactor={0}
           enableBlurKeyboardOnGesture
           keyboardBlurBehavior="restore"
           animationConfigs={ANIMATION}
@@ -118,7 +121,12 @@ export function Sheet({
 }
 
 const useStyles = createStyles((colors) => ({
-  background: { borderRadius: RADIUS.sheet, backgroundColor: colors.card },
+  background: {
+    borderRadius: RADIUS.sheet,
+    borderBottomLeftRadius: 0,
+    borderBottomRightRadius: 0,
+    backgroundColor: colors.card,
+  },
   handle: { width: 40, backgroundColor: colors.outline },
   content: { paddingHorizontal: SPACING.gutter },
 }));

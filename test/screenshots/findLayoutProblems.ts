@@ -1,8 +1,10 @@
-/** Returns a description of each clipped text, unlabelled control and missing translation. Runs in the page. */
+/** Returns a description of each clipped or broken text, unlabelled control and missing translation. Runs in the page. */
 export function findLayoutProblems() {
   const TOLERANCE_PX = 1;
   const CONTROL_SELECTOR = 'button, input, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
   const UNTRANSLATED_PATTERN = /^[a-z]+(\.[a-zA-Z_]+)+$|\{\{|\bundefined\b|\bNaN\b/;
+  // A longer word need not fit a line of the smallest phone at the largest text size.
+  const SHORT_WORD_PATTERN = /(?<!\S)\p{L}\p{Ll}{1,11}(?!\S)/gu;
   const problems = [];
 
   const isExposed = (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]');
@@ -21,6 +23,15 @@ export function findLayoutProblems() {
     return false;
   }
 
+  function createRange(node, match) {
+    const range = new Range();
+    range.setStart(node, match.index);
+    range.setEnd(node, match.index + match[0].length);
+    return range;
+  }
+
+  const isWrapped = (range) => new Set([...range.getClientRects()].map((box) => box.top)).size > 1;
+
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   while (walker.nextNode()) {
     const node = walker.currentNode;
@@ -29,14 +40,14 @@ export function findLayoutProblems() {
     if (isClipped(node.parentElement, node.parentElement.getBoundingClientRect()))
       problems.push(`clipped text: ${text}`);
     if (UNTRANSLATED_PATTERN.test(text)) problems.push(`missing translation: ${text}`);
+    for (const word of node.textContent.matchAll(SHORT_WORD_PATTERN)) {
+      if (isWrapped(createRange(node, word))) problems.push(`broken word: ${word[0]}`);
+    }
 
     const amount = /€?[\d.,]*\d[.,]\d\d(\u00a0€)?/.exec(node.textContent);
     if (!amount?.[0].includes('€')) continue;
-    const range = new Range();
-    range.setStart(node, amount.index);
-    range.setEnd(node, amount.index + amount[0].length);
-    const lineCount = new Set([...range.getClientRects()].map((box) => box.top)).size;
-    if (lineCount > 1 || isClipped(node.parentElement, range.getBoundingClientRect()))
+    const range = createRange(node, amount);
+    if (isWrapped(range) || isClipped(node.parentElement, range.getBoundingClientRect()))
       problems.push(`broken amount: ${text}`);
   }
 
