@@ -1,5 +1,5 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
+import { CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import { types, type Pool } from 'pg';
 import { createConnectionError } from './createConnectionError';
 import { createPool } from './createPool';
@@ -29,7 +29,13 @@ export async function connectDatabase(
     throw createConnectionError(databaseUrl, error);
   });
   const db = new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({
+      pool,
+      // On large tables PostgreSQL would spend longer compiling a statement than running it.
+      async onCreateConnection(connection) {
+        await connection.executeQuery(CompiledQuery.raw('set jit = off'));
+      },
+    }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
   return { db, pool };

@@ -1,6 +1,5 @@
 import type { Festival } from '@wimpel/domain/festivals/festival';
 import type { DayFilter } from '@wimpel/domain/reports/reportScope';
-import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import type { ClubScope } from '../database/tables';
 import { getSetting, listClubSettings } from '../settings/settingQueries';
@@ -22,8 +21,6 @@ export function runReportRead<Result>(
 ): Promise<Result> {
   const transaction = context.db.transaction().setIsolationLevel('repeatable read').setAccessMode('read only');
   return transaction.execute(async (db) => {
-    // Compiling an aggregate query takes PostgreSQL longer than running it.
-    await sql`set local jit = off`.execute(db);
     const { timeZone } = await getSetting({ db, clubId }, 'club', clubId);
     const festivals = festival ? [festival] : await listClubSettings({ db, clubId }, 'festival');
     return read({ db, clubId, festivals, filter, timeZone, nowMs: context.clock.now() });
