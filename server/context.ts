@@ -10,6 +10,7 @@ import type { NodeIdentity } from './nodes/loadNodeIdentity';
 import type { PurchaseVerifiers } from './plans/PurchaseVerifier';
 import type { PrintDispatcher } from './printing/PrintDispatcher';
 import type { Realtime } from './realtime/createRealtime';
+import type { BookingQueue } from './sync/BookingQueue';
 
 /** Everything that touches the outside. Entry points decide what is passed. */
 export interface ServerDependencies {
@@ -42,6 +43,7 @@ export interface ServerContext extends ServerDependencies {
   /** Returns the origin at which devices and guests reach this node. */
   getPublicUrl: () => string;
   realtime: Realtime;
+  bookingQueue: BookingQueue;
   printDispatcher: PrintDispatcher;
   log: FastifyBaseLogger;
 }

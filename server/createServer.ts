@@ -14,6 +14,7 @@ import { PrintDispatcher } from './printing/PrintDispatcher';
 import { authenticateSocket } from './realtime/authenticateSocket';
 import { createRealtime } from './realtime/createRealtime';
 import { JOBS, ROUTE_REGISTRARS } from './registry';
+import { BookingQueue } from './sync/BookingQueue';
 
 export interface Server {
   app: HttpApp;
@@ -39,6 +40,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     node: await loadNodeIdentity(db, dependencies.secret),
     getPublicUrl: () => dependencies.configuredUrl ?? getListeningUrl(listeningAddress),
     realtime: createRealtime(app, dependencies, (handshake) => authenticateSocket(context, handshake)),
+    bookingQueue: new BookingQueue(),
     printDispatcher: new PrintDispatcher(),
   };
   enforceAccess(app, context);

@@ -38,14 +38,16 @@ export function registerGuestOrderRoutes(app: HttpApp, context: ServerContext): 
   app.get(
     '/guest/:clubId/:festivalId/menu',
     { config: READ_CONFIG, compress: { encodings: ['gzip'] }, schema: { params: menuParamsSchema } },
-    ({ params }, reply) => {
+    async ({ params }, reply) => {
       reply.header('cache-control', 'no-store');
+      await context.bookingQueue.waitForBookings(params);
       return loadGuestMenu(context, getScope(params));
     },
   );
 
-  app.get(ORDER_PATH, { config: READ_CONFIG, schema: { params: orderParamsSchema } }, ({ params }, reply) => {
+  app.get(ORDER_PATH, { config: READ_CONFIG, schema: { params: orderParamsSchema } }, async ({ params }, reply) => {
     reply.header('cache-control', 'no-store');
+    await context.bookingQueue.waitForBookings(params);
     return loadSummary(getScope(params), getGuestOrderId(context.node.id, params.festivalId, params.token));
   });
 

@@ -6,7 +6,6 @@ import { listUserAccess } from '../accounts/accountQueries';
 import type { Member } from '../accounts/authentication';
 import type { ServerContext } from '../context';
 import { deferUnknownRoles } from '../nodes/replicationLag';
-import type { BookingQueue } from './createBookingQueue';
 import { getAcknowledgement } from './registerQueries';
 
 async function loadAuthorGrants(uploader: Member, push: PushRequest): Promise<Map<string, GrantScope[]>> {
@@ -19,7 +18,6 @@ async function loadAuthorGrants(uploader: Member, push: PushRequest): Promise<Ma
 
 export async function pushOperations(
   context: ServerContext,
-  enqueueBooking: BookingQueue,
   uploader: Member,
   push: PushRequest,
 ): Promise<PushResponse> {
@@ -37,7 +35,7 @@ export async function pushOperations(
   if (operations.some((operation) => operation.refusal?.code === 'forbidden')) {
     await deferUnknownRoles(context, uploader.clubId, push, getGrants);
   }
-  const { resultsById, acknowledgements } = await enqueueBooking(uploader, operations);
+  const { resultsById, acknowledgements } = await context.bookingQueue.enqueue(context, uploader, operations);
   return {
     acknowledged: acknowledgements.get(push.registerId) ?? EMPTY_ACKNOWLEDGEMENT,
     results: operations.flatMap((operation) => resultsById.get(operation.id) ?? []),

@@ -3,17 +3,15 @@ import type { ServerContext } from '../context';
 import { getMember } from '../http/access';
 import type { HttpApp } from '../http/createHttpApp';
 import { listClubNodes } from '../nodes/peerQueries';
-import { createBookingQueue } from './createBookingQueue';
 import { pullChanges } from './pullChanges';
 import { pushOperations } from './pushOperations';
 import { recordDeviceContact } from './recordDeviceContact';
 
 export function registerSyncRoutes(app: HttpApp, context: ServerContext): void {
   const config = { access: { permission: 'viewFestival' } } as const;
-  const enqueueBooking = createBookingQueue(context);
 
   app.post('/sync/push', { config, schema: { body: pushRequestSchema } }, async (request, reply) => {
-    const response = await pushOperations(context, enqueueBooking, getMember(request), request.body);
+    const response = await pushOperations(context, getMember(request), request.body);
     return reply.status(getPushStatus(response.results)).send(response);
   });
 
@@ -22,6 +20,7 @@ export function registerSyncRoutes(app: HttpApp, context: ServerContext): void {
     { config: { ...config, defersUnknownMembers: true }, schema: { querystring: pullQuerySchema } },
     async (request): Promise<PullResponse> => {
       const member = getMember(request);
+      await context.bookingQueue.waitForBookings(member);
       const nowMs = context.clock.now();
       if (request.query.deviceId) await recordDeviceContact(member, request.query.deviceId, nowMs);
       const changes = await pullChanges(member, request.query, nowMs);
