@@ -38,7 +38,7 @@ export function FestivalSection({
           <ListRow
             key={id}
             title={name}
-            subtitle={describeFestival(id, formatDateRange(startDate, endDate, language))}
+            subtitle={describeFestival(id, formatDateRange(startDate, endDate, language, { isShort: true }))}
             leading={
               status === 'closed' ? <IconCircle icon="flag" tone="gray" /> : <IconCircle icon="calendar" tone="amber" />
             }
