@@ -26,7 +26,6 @@ async function detectConflicts(booking: Booking): Promise<Map<string, ReviewItem
   return itemsBySubjectId;
 }
 
-/** Must run after `projectReceipts`. */
 export async function projectReview(booking: Booking): Promise<void> {
   const { db, clubId, festivalId, records, newOrderIds } = booking;
   const reviewRows = filterRecords(records, 'review').map((review) => ({

@@ -3,21 +3,22 @@ import { createOrderEvents } from '@wimpel/domain/sync/events';
 import { filterRecords, groupIntoBundles, type OrderBundle, type StampedRecord } from '@wimpel/domain/sync/records';
 import { keyBy, uniqBy } from 'es-toolkit';
 import type { FestivalWrite } from '../changes/runFestivalWrite';
-import { insertNewRows, insertRows } from '../database/writeRows';
+import { buildInsert, type RowWrite } from '../database/rowWrites';
+import { executeWrites, insertNewRows } from '../database/writeRows';
 import { loadOrderBundles } from '../orders/orderQueries';
-import { PROJECTIONS } from './projections';
+import { PROJECTIONS, WRITE_BUILDERS } from './projections';
 
-/** Links the new `records` to their orders, and returns all records of those orders. */
-async function linkOrderRecords(write: FestivalWrite, records: StampedRecord[]): Promise<OrderBundle[]> {
-  const { db, clubId, festivalId } = write;
-  const newBundles = groupIntoBundles(records);
-  const orderIds = newBundles.map((bundle) => bundle.orderId);
-  // Loaded before the links are inserted, so that the new records are not read back.
-  const storedBundles = keyBy(await loadOrderBundles(write, orderIds), (bundle) => bundle.orderId);
-  const linkRows = newBundles.flatMap((bundle) =>
+function buildOrderLinks({ clubId, festivalId }: FestivalWrite, newBundles: OrderBundle[]): RowWrite {
+  const rows = newBundles.flatMap((bundle) =>
     bundle.records.map((record) => ({ clubId, festivalId, orderId: bundle.orderId, recordId: record.id })),
   );
-  await insertRows(db, 'orderRecords', linkRows);
+  return buildInsert('orderRecords', rows);
+}
+
+/** Adds the records that are already linked to each order. */
+async function addStoredRecords(write: FestivalWrite, newBundles: OrderBundle[]): Promise<OrderBundle[]> {
+  const orderIds = newBundles.map((bundle) => bundle.orderId);
+  const storedBundles = keyBy(await loadOrderBundles(write, orderIds), (bundle) => bundle.orderId);
   return newBundles.map((bundle) => ({
     orderId: bundle.orderId,
     records: [...(storedBundles[bundle.orderId]?.records ?? []), ...bundle.records],
@@ -39,11 +40,13 @@ export async function bookRecords(write: FestivalWrite, candidates: StampedRecor
   const records = uniqBy(candidates, (record) => record.id).filter((record) => newIds.has(record.id));
   if (records.length === 0) return;
 
-  const bundles = await linkOrderRecords(write, records);
+  const newBundles = groupIntoBundles(records);
+  const bundles = await addStoredRecords(write, newBundles);
   const orders = bundles.flatMap((bundle) => deriveOrderState(bundle.records) ?? []);
   const newOrderIds = new Set(filterRecords(records, 'order').map((order) => order.id));
 
   const booking = { ...write, records, bundles, orders, newOrderIds };
+  await executeWrites(db, [buildOrderLinks(write, newBundles), ...WRITE_BUILDERS.flatMap((build) => build(booking))]);
   for (const project of PROJECTIONS) await project(booking);
   write.afterCommit((version) => {
     for (const event of createOrderEvents(records, bundles, version))

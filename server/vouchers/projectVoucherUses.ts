@@ -15,7 +15,6 @@ function applyChanges(useCounts: number[], changes: VoucherUseChange[]): number[
   );
 }
 
-/** Must run after `projectReceipts`. */
 export async function projectVoucherUses(booking: Booking): Promise<void> {
   const { db, clubId, festivalId, records } = booking;
   const receipts = filterRecords(records, 'receipt').filter((receipt) => receipt.promotionId !== null);

@@ -1,11 +1,10 @@
 import { isOrderComplete, isUnpaidGuestOrder } from '@wimpel/domain/orders/orderState';
 import { pick } from 'es-toolkit';
-import { buildUpsert } from '../database/rowWrites';
-import { executeWrites } from '../database/writeRows';
+import { buildUpsert, type RowWrite } from '../database/rowWrites';
 import type { Booking } from '../sync/Booking';
 import { ORDER_LINE_FIELDS } from './tables';
 
-export async function projectOrders({ db, clubId, festivalId, orders }: Booking): Promise<void> {
+export function buildOrderWrites({ db, clubId, festivalId, orders }: Booking): RowWrite[] {
   const orderRows = orders.map((state) => ({
     clubId,
     festivalId,
@@ -22,8 +21,8 @@ export async function projectOrders({ db, clubId, festivalId, orders }: Booking)
     state.lines.map((line) => ({ clubId, festivalId, ...pick(line, ORDER_LINE_FIELDS) })),
   );
 
-  await executeWrites(db, [
+  return [
     buildUpsert('orders', ['id', 'clubId'], orderRows),
     buildUpsert('orderLines', ['orderId', 'id', 'clubId'], lineRows),
-  ]);
+  ];
 }

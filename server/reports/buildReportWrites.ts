@@ -10,8 +10,7 @@ import {
 import { filterRecords } from '@wimpel/domain/sync/records';
 import { groupBy, mapValues } from 'es-toolkit';
 import type { FestivalColumns } from '../database/tables';
-import { buildIncrement } from '../database/rowWrites';
-import { executeWrites } from '../database/writeRows';
+import { buildIncrement, type RowWrite } from '../database/rowWrites';
 import type { Booking } from '../sync/Booking';
 
 function negateFact<Item extends Fact<object, Record<string, number>>>(fact: Item): Item {
@@ -48,15 +47,15 @@ function buildRows<Key extends object, Measure extends string>(
   });
 }
 
-export async function projectReports(booking: Booking): Promise<void> {
+export function buildReportWrites(booking: Booking): RowWrite[] {
   const changes = listChanges(booking);
   const totals = changes.flatMap((facts) => facts.totals);
   const articles = changes.flatMap((facts) => facts.articles);
   const waits = changes.flatMap((facts) => facts.waits);
 
-  await executeWrites(booking.db, [
+  return [
     buildIncrement('reportTotals', TOTAL_MEASURES, buildRows(booking, TOTAL_MEASURES, totals)),
     buildIncrement('reportArticles', ARTICLE_MEASURES, buildRows(booking, ARTICLE_MEASURES, articles)),
     buildIncrement('reportWaits', ['lineCount'], buildRows(booking, ['lineCount'], waits)),
-  ]);
+  ];
 }

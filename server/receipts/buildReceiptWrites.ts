@@ -1,11 +1,10 @@
 import { filterRecords } from '@wimpel/domain/sync/records';
 import { pick } from 'es-toolkit';
-import { buildInsert } from '../database/rowWrites';
-import { executeWrites } from '../database/writeRows';
+import { buildInsert, type RowWrite } from '../database/rowWrites';
 import type { Booking } from '../sync/Booking';
 import { RECEIPT_FIELDS } from './tables';
 
-export async function projectReceipts({ db, clubId, festivalId, records }: Booking): Promise<void> {
+export function buildReceiptWrites({ db, clubId, festivalId, records }: Booking): RowWrite[] {
   const receipts = filterRecords(records, 'receipt');
   const receiptRows = receipts.map((receipt) => ({
     clubId,
@@ -28,9 +27,9 @@ export async function projectReceipts({ db, clubId, festivalId, records }: Booki
       ...fields,
     })),
   );
-  await executeWrites(db, [
+  return [
     buildInsert('receipts', receiptRows),
     buildInsert('receiptLines', lineRows),
     buildInsert('depositReturns', depositRows),
-  ]);
+  ];
 }
