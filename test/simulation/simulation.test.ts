@@ -49,7 +49,7 @@ describe('a run of a few seeds', () => {
 
   it('books every record type', () => {
     const expectedTypes = recordSchema.options.map(({ shape }) => shape.type.value);
-    const bookedTypes = listRows('records').map((row) => row.type);
+    const bookedTypes = listRows('operations').flatMap((row) => row.records.map((record) => record.type));
 
     expect(difference(expectedTypes, bookedTypes)).toEqual([]);
   });
