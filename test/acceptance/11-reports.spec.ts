@@ -125,6 +125,6 @@ test('shows revenue in the festival picker only to admins', async ({ admin: _adm
   await adminApp.signIn(festival.accounts.admin);
   await waiterApp.signIn(festival.accounts.waiter);
 
-  await expect(adminApp.getText('11 July 2026 · €47')).toBeVisible();
-  await expect(waiterApp.getText('11 July 2026')).toBeVisible();
+  await expect(adminApp.getText('11 Jul 2026 · €47')).toBeVisible();
+  await expect(waiterApp.getText('11 Jul 2026')).toBeVisible();
 });
