@@ -1,6 +1,7 @@
 import type { GrantScope } from '@wimpel/domain/accounts/permissions';
 import { sql } from 'kysely';
 import { isAnyOf } from '../database/isAnyOf';
+import { PREPARED } from '../database/preparedStatements';
 import type { ClubScope, Database } from '../database/tables';
 
 export interface UserAccess {
@@ -18,7 +19,7 @@ export interface StoredCredential {
 }
 
 export async function listUserAccess({ db, clubId }: ClubScope, userIds: string[]): Promise<UserAccess[]> {
-  const { rows } = await sql<UserAccess>`
+  const { rows } = await sql<UserAccess>`${PREPARED}
     select id as user_id, is_archived,
       (select coalesce(json_agg(json_build_object('festivalId', festival_id, 'role', role, 'isArchived', is_archived)), '[]')
         from role_grants where club_id = users.club_id and user_id = users.id) as grants,

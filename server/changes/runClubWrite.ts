@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
-import type { ClubScope } from '../database/tables';
+import { PREPARED } from '../database/preparedStatements';
 import { buildInsert } from '../database/rowWrites';
+import type { ClubScope } from '../database/tables';
 import { executeWrites } from '../database/writeRows';
 import type { Change } from './tables';
 
@@ -23,6 +24,7 @@ async function lockClubVersion({ db, clubId }: ClubScope): Promise<number> {
     .values({ clubId, version: 0 })
     .onConflict((conflict) => conflict.column('clubId').doUpdateSet({ clubId }))
     .returning('version')
+    .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow();
   return version;
 }

@@ -1,5 +1,6 @@
-import { memoize, snakeCase } from 'es-toolkit';
 import { sql, type Insertable, type RawBuilder } from 'kysely';
+import { PREPARED } from './preparedStatements';
+import { getSqlName, joinColumns } from './sqlNames';
 import type { Tables } from './tables';
 
 export type Row<Table extends keyof Tables> = Insertable<Tables[Table]>;
@@ -7,12 +8,6 @@ export type Column<Table extends keyof Tables> = keyof Tables[Table] & string;
 
 /** A statement, or `null` if there are no rows to write. All rows of a statement have the same keys. */
 export type RowWrite = RawBuilder<unknown> | null;
-
-const getSqlName = memoize((name: string) => snakeCase(name));
-
-function joinColumns(columns: string[], prefix = ''): RawBuilder<unknown> {
-  return sql.raw(columns.map((column) => `${prefix}"${getSqlName(column)}"`).join(', '));
-}
 
 function renameKeys(row: object): Record<string, unknown> {
   const renamed: Record<string, unknown> = {};
@@ -24,7 +19,7 @@ function renameKeys(row: object): Record<string, unknown> {
 function buildPlainInsert(table: keyof Tables, rows: object[]): RawBuilder<unknown> {
   const columns = joinColumns(Object.keys(rows[0] ?? {}));
   const tableName = sql.raw(getSqlName(table));
-  return sql`insert into ${tableName} (${columns})
+  return sql`${PREPARED} insert into ${tableName} (${columns})
     select ${columns} from json_populate_recordset(null::${tableName}, ${JSON.stringify(rows.map(renameKeys))})`;
 }
 

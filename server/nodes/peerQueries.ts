@@ -2,6 +2,7 @@ import { SECOND_MS, toTimestamp } from '@wimpel/domain/common/time';
 import type { KnownNode } from '@wimpel/domain/nodes/nodes';
 import type { Insertable, Selectable } from 'kysely';
 import type { ServerContext } from '../context';
+import { PREPARED } from '../database/preparedStatements';
 import type { Database } from '../database/tables';
 import { upsertRows } from '../database/writeRows';
 import type { CloudLink, PeerStateRow } from './tables';
@@ -21,7 +22,7 @@ export interface Peer {
 type PeerContext = Pick<ServerContext, 'db' | 'nodeKind' | 'clock'>;
 
 export function findCloudLink(db: Database): Promise<CloudLink | undefined> {
-  return db.selectFrom('cloudLink').select(['clubId', 'nodeId', 'url', 'publicKey', 'isUnpaired']).executeTakeFirst();
+  return db.selectFrom('cloudLink').select(['clubId', 'nodeId', 'url', 'publicKey', 'isUnpaired']).modifyEnd(PREPARED).executeTakeFirst();
 }
 
 /** Returns the node that this node is paired with for the club. */
@@ -35,6 +36,7 @@ export async function findPeer({ db, nodeKind }: PeerContext, clubId: string): P
     .select(['clubId', 'id as nodeId', 'publicKey'])
     .where('clubId', '=', clubId)
     .where('isArchived', '=', false)
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
 }
 

@@ -3,23 +3,23 @@ import { getCalendarDay, getDayBounds } from '@wimpel/domain/plans/calendarDays'
 import type { Entitlement } from '@wimpel/domain/plans/entitlement';
 import { FREE_ORDERS_PER_DAY, isUnlockedAt, type ClubPlans, type FreeTierUsage } from '@wimpel/domain/plans/freeTier';
 import { omit } from 'es-toolkit';
+import { sql } from 'kysely';
+import { PREPARED } from '../database/preparedStatements';
+import { joinColumns } from '../database/sqlNames';
 import type { ClubScope, FestivalScope } from '../database/tables';
+import { listSettingColumns } from '../settings/tables';
 import { listAdminIds } from '../team/roleGrants';
 
 /** One statement, because every push with an order runs it. Refunded entitlements are included. */
 export async function loadClubPlans({ db, clubId }: ClubScope): Promise<ClubPlans> {
-  const rows = await db
-    .selectFrom('clubs')
-    .leftJoin('entitlements', 'entitlements.clubId', 'clubs.clubId')
-    .selectAll('entitlements')
-    .select('clubs.timeZone')
-    .where('clubs.clubId', '=', clubId)
-    .execute();
+  const { rows } = await sql<{ timeZone: string; id: string | null }>`${PREPARED}
+    select clubs.time_zone, ${joinColumns(listSettingColumns('entitlement'), 'entitlements.')}
+    from clubs left join entitlements using (club_id) where club_id = ${clubId}`.execute(db);
   return {
     timeZone: rows[0]?.timeZone ?? CLUB_DEFAULTS.timeZone,
     entitlements: rows
       .filter((row) => row.id !== null)
-      .map((row) => ({ ...omit(row, ['clubId', 'timeZone']), type: 'entitlement' }) as Entitlement),
+      .map((row) => ({ ...omit(row, ['timeZone']), type: 'entitlement' }) as Entitlement),
   };
 }
 

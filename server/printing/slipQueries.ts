@@ -26,15 +26,12 @@ export function getSlip(scope: FestivalScope, id: string): Promise<Slip> {
     .executeTakeFirstOrThrow(() => new HttpError('notFound', `slip ${id} does not exist`));
 }
 
-/** Selects the newest unresolved failures, of one user or of everyone. Resolving them brings up older ones. */
-export function selectFailedSlips(scope: FestivalScope, userId?: string): SelectQueryBuilder<Tables, 'slips', Slip> {
+/** Returns the newest unresolved failures, of one user or of everyone. Resolving them brings up older ones. */
+export function listFailedSlips(scope: FestivalScope, userId?: string): Promise<Slip[]> {
   return selectSlips(scope)
     .where((builder) => builder.and({ state: 'failed', isResolved: false, userId }))
-    .limit(MAX_FAILED_SLIPS);
-}
-
-export function listFailedSlips(scope: FestivalScope, userId?: string): Promise<Slip[]> {
-  return selectFailedSlips(scope, userId).execute();
+    .limit(MAX_FAILED_SLIPS)
+    .execute();
 }
 
 export async function findSlipOrder(scope: FestivalScope, { orderId }: Slip): Promise<OrderState | null> {

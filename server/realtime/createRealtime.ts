@@ -34,7 +34,8 @@ export function createRealtime(
 ): Realtime {
   // WebSocket only, so that several processes need no sticky load balancing.
   const io = new SocketServer(app.server, { transports: ['websocket'], serveClient: false });
-  if (nodeKind === 'cloud') shareEvents(io, app, databaseUrl);
+  const hasOtherProcesses = nodeKind === 'cloud';
+  if (hasOtherProcesses) shareEvents(io, app, databaseUrl);
   app.addHook('preClose', async () => {
     io.engine.close();
   });
@@ -53,9 +54,29 @@ export function createRealtime(
     void socket.join([getRoom(clubId, festivalId), getRoom(clubId, null), getUserRoom(clubId, userId)]);
   });
 
+  /**
+   * Returns a function that runs `action` in this process at once, and then in the others.
+   * The adapter's own broadcast would make this process's sockets wait for PostgreSQL too.
+   */
+  function shareAction<Arguments extends unknown[]>(
+    name: string,
+    action: (...args: Arguments) => void,
+  ): (...args: Arguments) => void {
+    io.on(name, action);
+    return (...args) => {
+      action(...args);
+      if (hasOtherProcesses) io.serverSideEmit(name, ...args);
+    };
+  }
+
+  const emitToRoom = shareAction('emitToRoom', (room: string, { name, payload }: FestivalEvent) =>
+    io.local.to(room).emit(name, payload),
+  );
+  const disconnectRoom = shareAction('disconnectRoom', (room: string) => io.local.in(room).disconnectSockets(true));
+
   return {
-    emit: (clubId, festivalId, { name, payload }) => io.to(getRoom(clubId, festivalId)).emit(name, payload),
-    disconnectUser: (clubId, userId) => io.in(getUserRoom(clubId, userId)).disconnectSockets(true),
-    disconnectClub: (clubId) => io.in(getRoom(clubId, null)).disconnectSockets(true),
+    emit: (clubId, festivalId, event) => emitToRoom(getRoom(clubId, festivalId), event),
+    disconnectUser: (clubId, userId) => disconnectRoom(getUserRoom(clubId, userId)),
+    disconnectClub: (clubId) => disconnectRoom(getRoom(clubId, null)),
   };
 }

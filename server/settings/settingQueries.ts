@@ -1,9 +1,11 @@
 import type { SettingOf, SettingType } from '@wimpel/domain/settings/setting';
 import { sql, type RawBuilder } from 'kysely';
 import { isAnyOf } from '../database/isAnyOf';
+import { PREPARED } from '../database/preparedStatements';
+import { joinColumns } from '../database/sqlNames';
 import type { ClubScope, FestivalScope } from '../database/tables';
 import { HttpError } from '../http/HttpError';
-import { TABLE_BY_SETTING_TYPE } from './tables';
+import { listSettingColumns, TABLE_BY_SETTING_TYPE } from './tables';
 
 async function selectSettings<Type extends SettingType>(
   { db, clubId }: ClubScope,
@@ -11,9 +13,10 @@ async function selectSettings<Type extends SettingType>(
   condition: RawBuilder<unknown>,
   limit: number | null = null,
 ): Promise<SettingOf<Type>[]> {
-  const { rows } = await sql<{ clubId: string }>`select * from ${sql.table(TABLE_BY_SETTING_TYPE[type])}
+  const { rows } = await sql<object>`${PREPARED}
+    select ${joinColumns(listSettingColumns(type))} from ${sql.table(TABLE_BY_SETTING_TYPE[type])}
     where club_id = ${clubId} and ${condition} order by id limit ${limit}`.execute(db);
-  return rows.map(({ clubId: _clubId, ...fields }) => ({ ...fields, type }) as SettingOf<Type>);
+  return rows.map((row) => ({ ...row, type }) as SettingOf<Type>);
 }
 
 function belongsToFestival(festivalId: string): RawBuilder<unknown> {
@@ -33,7 +36,7 @@ export async function findSetting<Type extends SettingType>(
   type: Type,
   id: string,
 ): Promise<SettingOf<Type> | undefined> {
-  const [setting] = await findSettings(scope, type, [id]);
+  const [setting] = await selectSettings(scope, type, sql`id = ${id}`);
   return setting;
 }
 

@@ -1,4 +1,5 @@
-import type { SettingOf, SettingType } from '@wimpel/domain/settings/setting';
+import { settingSchema, type SettingOf, type SettingType } from '@wimpel/domain/settings/setting';
+import { memoize, without } from 'es-toolkit';
 
 export const TABLE_BY_SETTING_TYPE = {
   club: 'clubs',
@@ -34,3 +35,9 @@ export const TABLE_BY_SETTING_TYPE = {
 export type SettingTables = {
   [Type in SettingType as (typeof TABLE_BY_SETTING_TYPE)[Type]]: Omit<SettingOf<Type>, 'type'> & { clubId: string };
 };
+
+/** Returns the columns of a setting's table, except `clubId`. */
+export const listSettingColumns = memoize((type: SettingType): string[] => {
+  const schema = settingSchema.options.find((option) => option.shape.type.value === type);
+  return without(Object.keys(schema?.shape ?? {}), 'type');
+});

@@ -4,6 +4,7 @@ import type { Ingredient } from '@wimpel/domain/stock/stockSettings';
 import { getStockStatus } from '@wimpel/domain/stock/stockStatus';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { isAnyOf } from '../database/isAnyOf';
+import { PREPARED } from '../database/preparedStatements';
 import type { ClubScope } from '../database/tables';
 import { listClubSettings } from '../settings/settingQueries';
 import { MOVEMENT_FIELDS } from './tables';
@@ -31,7 +32,7 @@ export function selectStockLevels({ clubId }: ClubScope, ingredientIds?: string[
 }
 
 export async function loadStockLevels(scope: ClubScope, ingredientIds?: string[]): Promise<StockLevels> {
-  const query = scope.db.selectNoFrom(selectStockLevels(scope, ingredientIds).as('levels'));
+  const query = scope.db.selectNoFrom(selectStockLevels(scope, ingredientIds).as('levels')).modifyEnd(PREPARED);
   return (await query.executeTakeFirstOrThrow()).levels;
 }
 

@@ -5,12 +5,14 @@ import { filterRecords, getOrderIds, type StampedRecord } from '@wimpel/domain/s
 import { union, uniq, uniqBy } from 'es-toolkit';
 import type { FestivalWrite } from '../changes/runFestivalWrite';
 import { isAnyOf } from '../database/isAnyOf';
-import { upsertRows } from '../database/writeRows';
+import { buildUpsert } from '../database/rowWrites';
+import { executeWrites } from '../database/writeRows';
 import { decideHolds } from '../plans/decideHolds';
+import { advanceRegisters, buildRegisterWrite, type AcknowledgementsByRegister } from './advanceRegisters';
 import { bookRecords } from './bookRecords';
 import { createNodeOperation } from './createNodeOperation';
 import { flagDuplicateNumbers } from './flagDuplicateNumbers';
-import { advanceRegisters, type AcknowledgementsByRegister } from './registerQueries';
+import { loadRegisterStates } from './registerQueries';
 
 export interface BookingOutcome {
   resultsById: Map<string, OperationResult>;
@@ -69,18 +71,19 @@ export async function bookOperations(write: FestivalWrite, operations: AdmittedO
     return !known || (known.refusal !== null && wasAcceptedByOtherNode);
   });
 
-  const newOperations = await flagDuplicateNumbers(write, candidates);
+  const registers = await loadRegisterStates(write, operations, candidates);
+  const newOperations = await flagDuplicateNumbers(write, candidates, registers);
   const holdRecords = await decideHolds(write, listStampedRecords(newOperations));
   const overLimitIds = new Set(filterRecords(holdRecords, 'orderHold').map((hold) => hold.orderId));
   // First in the log, so that the other node never receives an order before its hold.
   if (holdRecords.length > 0) newOperations.unshift(createNodeOperation(write, holdRecords));
 
-  await upsertRows(
-    db,
-    'operations',
-    ['id', 'clubId'],
-    newOperations.map((operation) => ({ clubId, ...operation, festivalId })),
-  );
+  const acknowledgements = advanceRegisters(registers, newOperations);
+  const operationRows = newOperations.map((operation) => ({ clubId, ...operation, festivalId }));
+  await executeWrites(db, [
+    buildUpsert('operations', ['id', 'clubId'], operationRows),
+    buildRegisterWrite(write, operations, acknowledgements),
+  ]);
   for (const { id, records, refusal, flags } of newOperations) {
     write.logChange({
       festivalId,
@@ -94,5 +97,5 @@ export async function bookOperations(write: FestivalWrite, operations: AdmittedO
   if (write.sourceNodeId !== null) await mergeFlags(write, operations, resultsById);
   await bookRecords(write, listStampedRecords(newOperations));
 
-  return { resultsById, acknowledgements: await advanceRegisters(write, operations) };
+  return { resultsById, acknowledgements };
 }

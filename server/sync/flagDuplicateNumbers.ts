@@ -1,58 +1,76 @@
 import type { AdmittedOperation } from '@wimpel/domain/sync/admitOperations';
 import { filterRecords } from '@wimpel/domain/sync/records';
-import { union } from 'es-toolkit';
+import { groupBy, union } from 'es-toolkit';
 import { sql } from 'kysely';
 import type { FestivalScope } from '../database/tables';
+import { isDeviceOperation, type RegisterState } from './registerQueries';
 
-/** The row `id` uses `number` of a register, on behalf of an operation. */
+/** The operation or receipt `id` uses `number` of a register. */
 interface NumberUse {
-  operationId: string;
   id: string;
   registerId: string;
   number: number;
 }
 
-/** Returns the ids of the operations that use a number which a stored row or an earlier use already has. */
-async function findDuplicates(
+interface NewNumberUse extends NumberUse {
+  operationId: string;
+}
+
+function getKey({ registerId, number }: NumberUse): string {
+  return `${registerId}/${number}`;
+}
+
+/** Returns the ids of the operations that use a number which another stored row or an earlier new use already has. */
+function findDuplicates(newUses: NewNumberUse[], storedUses: NumberUse[]): Set<string> {
+  const storedUsesByKey = groupBy(storedUses, getKey);
+  const duplicateIds = new Set<string>();
+  const newKeys = new Set<string>();
+  for (const use of newUses) {
+    const key = getKey(use);
+    if (newKeys.has(key) || storedUsesByKey[key]?.some(({ id }) => id !== use.id)) duplicateIds.add(use.operationId);
+    newKeys.add(key);
+  }
+  return duplicateIds;
+}
+
+function findDuplicateSequences(operations: AdmittedOperation[], registers: RegisterState[]): Set<string> {
+  const newUses = operations
+    .filter(isDeviceOperation)
+    .map(({ id, registerId, sequence }) => ({ operationId: id, id, registerId, number: sequence }));
+  const storedUses = registers.flatMap(({ registerId, storedOperations }) =>
+    storedOperations.map(({ id, sequence }) => ({ id, registerId, number: sequence })),
+  );
+  return findDuplicates(newUses, storedUses);
+}
+
+async function findDuplicateReceiptNumbers(
   { db, clubId, festivalId }: FestivalScope,
-  numberColumn: 'operations.sequence' | 'receipts.number',
-  uses: NumberUse[],
+  operations: AdmittedOperation[],
 ): Promise<Set<string>> {
-  if (uses.length === 0) return new Set();
-  const table = sql.table(numberColumn === 'receipts.number' ? 'receipts' : 'operations');
-  const { rows } = await sql<{ operationId: string }>`
-    select "operationId" from json_to_recordset(${JSON.stringify(uses)})
-      as uses ("operationId" uuid, id uuid, "registerId" uuid, number integer)
+  const newUses = operations.flatMap(({ id: operationId, registerId, records }) =>
+    filterRecords(records, 'receipt').map(({ id, number }) => ({ operationId, id, registerId, number })),
+  );
+  if (newUses.length === 0) return new Set();
+  const { rows: storedUses } = await sql<NumberUse>`
+    select stored.* from json_to_recordset(${JSON.stringify(newUses)})
+      as uses (id uuid, "registerId" uuid, number integer)
     cross join lateral (
-      select from ${table}
-      where register_id = uses."registerId" and ${sql.ref(numberColumn)} = uses.number and ${table}.id <> uses.id
+      select id, register_id, number from receipts
+      where register_id = uses."registerId" and number = uses.number and id <> uses.id
         and club_id = ${clubId} and festival_id = ${festivalId}
       limit 1
     ) as stored`.execute(db);
-
-  const duplicateIds = new Set(rows.map((row) => row.operationId));
-  const usedKeys = new Set<string>();
-  for (const { operationId, registerId, number } of uses) {
-    const key = `${registerId}/${number}`;
-    if (usedKeys.has(key)) duplicateIds.add(operationId);
-    usedKeys.add(key);
-  }
-  return duplicateIds;
+  return findDuplicates(newUses, storedUses);
 }
 
 /** Flags operations that reuse a sequence or receipt number, as those of a cloned device do. */
 export async function flagDuplicateNumbers(
   scope: FestivalScope,
   operations: AdmittedOperation[],
+  registers: RegisterState[],
 ): Promise<AdmittedOperation[]> {
-  const sequenceUses = operations.flatMap(({ id, registerId, sequence }) =>
-    sequence === null ? [] : [{ operationId: id, id, registerId, number: sequence }],
-  );
-  const receiptNumberUses = operations.flatMap(({ id: operationId, registerId, records }) =>
-    filterRecords(records, 'receipt').map(({ id, number }) => ({ operationId, id, registerId, number })),
-  );
-  const duplicateSequenceIds = await findDuplicates(scope, 'operations.sequence', sequenceUses);
-  const duplicateReceiptIds = await findDuplicates(scope, 'receipts.number', receiptNumberUses);
+  const duplicateSequenceIds = findDuplicateSequences(operations, registers);
+  const duplicateReceiptIds = await findDuplicateReceiptNumbers(scope, operations);
 
   return operations.map((operation) => {
     let { flags } = operation;

@@ -1,5 +1,6 @@
 import { SECOND_MS, toTimestamp } from '@wimpel/domain/common/time';
 import type { Member } from '../accounts/authentication';
+import { PREPARED } from '../database/preparedStatements';
 import { upsertRows } from '../database/writeRows';
 
 /** Devices pull every few seconds. Writing less often keeps most pulls read-only. */
@@ -16,6 +17,7 @@ export async function recordDeviceContact(
     .select('deviceId')
     .where((builder) => builder.and({ clubId, festivalId, deviceId, userId }))
     .where('lastContactAt', '>', toTimestamp(nowMs - CONTACT_RESOLUTION_MS))
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   if (recentContact) return;
   await upsertRows(

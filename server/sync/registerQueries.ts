@@ -1,16 +1,25 @@
 import type { AdmittedOperation } from '@wimpel/domain/sync/admitOperations';
 import { EMPTY_ACKNOWLEDGEMENT, type Acknowledgement } from '@wimpel/domain/sync/protocol';
+import { groupBy, minBy, uniq } from 'es-toolkit';
 import { sql } from 'kysely';
+import { PREPARED } from '../database/preparedStatements';
 import type { FestivalScope } from '../database/tables';
-import { upsertRows } from '../database/writeRows';
-import type { RegisterRow } from './tables';
 
-export type AcknowledgementsByRegister = Map<string, Acknowledgement>;
+export interface DeviceOperation extends AdmittedOperation {
+  deviceId: string;
+  sequence: number;
+}
 
-interface RegisterProgress extends Acknowledgement {
+export interface RegisterState {
   registerId: string;
-  /** The stored operations after the acknowledged one, by sequence. */
-  following: Acknowledgement[];
+  acknowledged: Acknowledgement;
+  /** From the first unacknowledged sequence or the first new one, whichever is lower. */
+  storedOperations: Pick<DeviceOperation, 'id' | 'sequence'>[];
+}
+
+/** False for the operations that a node writes. */
+export function isDeviceOperation(operation: AdmittedOperation): operation is DeviceOperation {
+  return operation.deviceId !== null && operation.sequence !== null;
 }
 
 export async function getAcknowledgement(
@@ -21,53 +30,33 @@ export async function getAcknowledgement(
     .selectFrom('registers')
     .select(['acknowledgedSequence as sequence', 'acknowledgedOperationId as operationId'])
     .where((builder) => builder.and({ clubId, festivalId, id: registerId }))
+    .modifyEnd(PREPARED)
     .executeTakeFirst();
   return acknowledgement ?? EMPTY_ACKNOWLEDGEMENT;
 }
 
-async function listRegisterProgress(
+/** Returns the state of each register in `operations`, before `newOperations` are stored. */
+export async function loadRegisterStates(
   { db, clubId, festivalId }: FestivalScope,
-  registerIds: string[],
-): Promise<RegisterProgress[]> {
-  const { rows } = await sql<RegisterProgress>`
-    select requested.id as register_id, coalesce(acknowledged_sequence, 0) as sequence,
-      acknowledged_operation_id as operation_id,
-      (select coalesce(json_agg(json_build_object('sequence', sequence, 'operationId', id) order by sequence), '[]')
-        from operations
-        where register_id = requested.id and sequence > coalesce(acknowledged_sequence, 0)
-          and club_id = ${clubId} and festival_id = ${festivalId}) as following
-    from unnest(${registerIds}::uuid[]) as requested (id)
+  operations: AdmittedOperation[],
+  newOperations: AdmittedOperation[],
+): Promise<RegisterState[]> {
+  const registerIds = uniq(operations.filter(isDeviceOperation).map((operation) => operation.registerId));
+  if (registerIds.length === 0) return [];
+  const newByRegister = groupBy(newOperations.filter(isDeviceOperation), (operation) => operation.registerId);
+  const firstNewSequences = registerIds.map(
+    (id) => minBy(newByRegister[id] ?? [], (operation) => operation.sequence)?.sequence ?? null,
+  );
+
+  const { rows } = await sql<RegisterState>`
+    select requested.id as register_id,
+      json_build_object('sequence', coalesce(acknowledged_sequence, 0), 'operationId', acknowledged_operation_id)
+        as acknowledged,
+      (select coalesce(json_agg(json_build_object('id', id, 'sequence', sequence)), '[]') from operations
+        where register_id = requested.id and sequence >= least(coalesce(acknowledged_sequence, 0) + 1, first_new_sequence)
+          and club_id = ${clubId} and festival_id = ${festivalId}) as stored_operations
+    from unnest(${registerIds}::uuid[], ${firstNewSequences}::integer[]) as requested (id, first_new_sequence)
     left join registers on registers.id = requested.id and club_id = ${clubId} and festival_id = ${festivalId}
   `.execute(db);
   return rows;
-}
-
-function advanceAcknowledgement({ sequence, operationId, following }: RegisterProgress): Acknowledgement {
-  let current = { sequence, operationId };
-  for (const next of following) {
-    if (next.sequence === current.sequence + 1) current = next;
-  }
-  return current;
-}
-
-/** Moves the acknowledgement of each register in `operations` over the stored operations that follow it without a gap. */
-export async function advanceRegisters(
-  scope: FestivalScope,
-  operations: AdmittedOperation[],
-): Promise<AcknowledgementsByRegister> {
-  const { db, clubId, festivalId } = scope;
-  const deviceIdsByRegister = new Map(
-    operations.flatMap(({ registerId, deviceId }) => (deviceId ? [[registerId, deviceId]] : [])),
-  );
-  const registerIds = [...deviceIdsByRegister.keys()];
-  if (registerIds.length === 0) return new Map();
-
-  const progress = await listRegisterProgress(scope, registerIds);
-  const acknowledgements = new Map(progress.map((row) => [row.registerId, advanceAcknowledgement(row)]));
-  const registerRows = [...deviceIdsByRegister].map(([id, deviceId]): RegisterRow => {
-    const { sequence, operationId } = acknowledgements.get(id) ?? EMPTY_ACKNOWLEDGEMENT;
-    return { clubId, festivalId, id, deviceId, acknowledgedSequence: sequence, acknowledgedOperationId: operationId };
-  });
-  await upsertRows(db, 'registers', ['id', 'festivalId', 'clubId'], registerRows);
-  return acknowledgements;
 }
