@@ -5,6 +5,7 @@ import { dropDatabase } from '@/dev/server/databases';
 import { connectSocket } from '@/services/sync/connectSocket';
 import { createTestFestival } from '@/test/support/testFestival';
 import { createTestDatabase } from '@/test/support/testServer';
+import { revokeTokens } from './accounts/revokeTokens';
 import { createServer } from './createServer';
 
 /** Creates cloud servers at the same moment, on one empty database. */
@@ -18,6 +19,20 @@ async function createServers(serverCount, overrides = {}) {
   return servers;
 }
 
+/** Connects the counter's socket to `server`, and returns its mocked listeners. */
+async function connectCounter(server, festival) {
+  const listeners = { onConnectionChange: vi.fn(), onEvent: vi.fn() };
+  const socket = connectSocket({
+    ...listeners,
+    serverUrl: await server.app.listen({ host: '127.0.0.1', port: 0 }),
+    festivalId: festival.festivalId,
+    getAccessToken: async () => (await festival.getTokens('counter')).accessToken,
+  });
+  onTestFinished(socket.close);
+  await expect.poll(() => listeners.onConnectionChange).toHaveBeenCalled();
+  return listeners;
+}
+
 it('migrates once when three servers start together', async () => {
   const servers = await createServers(3);
 
@@ -27,19 +42,21 @@ it('migrates once when three servers start together', async () => {
 it('delivers an event to a socket of another server', async () => {
   const [writer, reader] = await createServers(2);
   const festival = await createTestFestival({ ...writer, clock: Date });
-  const listeners = { onConnectionChange: vi.fn(), onEvent: vi.fn() };
-  const socket = connectSocket({
-    ...listeners,
-    serverUrl: await reader.app.listen({ host: '127.0.0.1', port: 0 }),
-    festivalId: festival.festivalId,
-    getAccessToken: async () => (await festival.getTokens('counter')).accessToken,
-  });
-  onTestFinished(socket.close);
-  await expect.poll(() => listeners.onConnectionChange).toHaveBeenCalled();
+  const listeners = await connectCounter(reader, festival);
 
   await festival.bookOrder(7, [[1, 'Beer']]);
 
   await expect.poll(() => listeners.onEvent).toHaveBeenCalledWith(expect.objectContaining({ name: 'order:created' }));
+});
+
+it('disconnects a signed-out user from another server', async () => {
+  const [writer, reader] = await createServers(2);
+  const festival = await createTestFestival({ ...writer, clock: Date });
+  const listeners = await connectCounter(reader, festival);
+
+  await festival.runWrite((write) => revokeTokens(write, festival.userIds.counter));
+
+  await expect.poll(() => listeners.onConnectionChange.mock.lastCall[0]).toBe('io server disconnect');
 });
 
 it('finishes a running request when it closes', async () => {

@@ -1,11 +1,11 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { add } from 'date-fns/add';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
-import { toTimestamp } from '../common/time';
+import { MINUTE_MS, toTimestamp } from '../common/time';
 
 const DATE_PATTERN = 'yyyy-MM-dd';
 
@@ -16,7 +16,8 @@ export interface DayBounds {
 }
 
 export function getCalendarDay(timeMs: number, timeZone: string): string {
-  return format(new TZDate(timeMs, timeZone), DATE_PATTERN);
+  const localTimeMs = timeMs + tzOffset(timeZone, new Date(timeMs)) * MINUTE_MS;
+  return toTimestamp(localTimeMs).slice(0, DATE_PATTERN.length);
 }
 
 /** Returns the timestamps of the midnights around `timeMs`, which are 23 to 25 hours apart. */

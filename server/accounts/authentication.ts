@@ -1,17 +1,15 @@
 import { getActiveRoles, hasPermission, type Permission, type Role } from '@wimpel/domain/accounts/permissions';
-import type { Festival } from '@wimpel/domain/festivals/festival';
 import type { ServerContext } from '../context';
 import type { ClubScope, FestivalScope } from '../database/tables';
+import { getSalesSettings, type SalesSettings } from '../festivals/salesSettings';
 import { HttpError } from '../http/HttpError';
 import { deferUnknownUser } from '../nodes/replicationLag';
-import { getSetting } from '../settings/settingQueries';
-import { listUserAccess, type UserAccess } from './accountQueries';
+import { findUserAccess, type UserAccess } from './accountQueries';
 import { verifyToken, type TokenClaims, type TokenUse } from './tokens';
 
 export type AuthenticatedUser = ClubScope & UserAccess;
 
-export interface Member extends AuthenticatedUser, FestivalScope {
-  festival: Festival;
+export interface Member extends AuthenticatedUser, FestivalScope, Pick<SalesSettings, 'festival' | 'plans'> {
   roles: Role[];
 }
 
@@ -23,7 +21,7 @@ export async function authenticateUser(
 ): Promise<AuthenticatedUser & TokenClaims> {
   const claims = await verifyToken(context, token, use);
   const scope = { db: context.db, clubId: claims.clubId };
-  const [access] = await listUserAccess(scope, [claims.userId]);
+  const access = await findUserAccess(scope, claims.userId);
   if (!access) await deferUnknownUser(context, claims);
   if (!access || access.isArchived || access.revocationCount > claims.revocationCount) {
     throw new HttpError('unauthorized', `${use} token was revoked`);
@@ -38,10 +36,10 @@ export async function authorizeMember(
   festivalId: string,
   permission: Permission,
 ): Promise<Member> {
-  const festival = await getSetting({ ...user, festivalId }, 'festival', festivalId, 'festivalId');
+  const { festival, plans } = await getSalesSettings({ ...user, festivalId }, user.settingsRevision);
   const roles = getActiveRoles(user.grants, festivalId);
   if (!hasPermission(roles, permission)) {
     throw new HttpError('forbidden', `userId ${user.userId} lacks permission ${permission}`);
   }
-  return { ...user, festivalId, festival, roles };
+  return { ...user, festivalId, festival, plans, roles };
 }

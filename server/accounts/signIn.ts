@@ -1,7 +1,7 @@
 import type { LoginRequest, TokenPair } from '@wimpel/domain/accounts/authSchemas';
 import type { ServerContext } from '../context';
 import { HttpError } from '../http/HttpError';
-import { findCredential, listUserAccess } from './accountQueries';
+import { findCredential, findUserAccess } from './accountQueries';
 import { verifyPassword } from './passwords';
 import { signTokenPair } from './tokens';
 
@@ -12,7 +12,7 @@ export interface UserKey {
 
 /** Issues tokens to a user whose identity the caller has verified. */
 export async function issueTokens(context: ServerContext, { clubId, userId }: UserKey): Promise<TokenPair> {
-  const [access] = await listUserAccess({ db: context.db, clubId }, [userId]);
+  const access = await findUserAccess({ db: context.db, clubId }, userId);
   if (!access || access.isArchived) throw new HttpError('unauthorized', `userId ${userId} does not exist`);
   return signTokenPair(context, { clubId, userId, revocationCount: access.revocationCount });
 }

@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import type { ServerContext } from '../context';
 import type { TokenClaims, TokenUse } from './tokens';
 
@@ -10,11 +11,10 @@ interface VerifiedToken {
   expiresAtMs: number;
 }
 
-const entriesByToken = new Map<string, VerifiedToken & Pick<ServerContext, 'node'>>();
+const entriesByToken = new LRUCache<string, VerifiedToken & Pick<ServerContext, 'node'>>({ max: MAX_ENTRIES });
 
 /** Only for tokens that this node signed for its own sign-in: nothing but time changes their verification. */
 export function cacheVerifiedToken({ node }: ServerContext, token: string, verified: VerifiedToken): void {
-  if (entriesByToken.size >= MAX_ENTRIES) entriesByToken.clear();
   entriesByToken.set(token, { node, ...verified });
 }
 

@@ -1,8 +1,21 @@
+import { PREPARED } from '../database/preparedStatements';
 import type { ClubScope } from '../database/tables';
+import { HttpError } from '../http/HttpError';
 import type { ChangeRow } from './tables';
 
 /** Identifies an entry of one node's change log. */
 export type LogPosition = Pick<ChangeRow, 'version' | 'id'>;
+
+/** Throws 404 if this node does not hold the club. */
+export async function getSettingsRevision({ db, clubId }: ClubScope): Promise<string> {
+  const { settingsRevision } = await db
+    .selectFrom('clubVersions')
+    .select('settingsRevision')
+    .where('clubId', '=', clubId)
+    .modifyEnd(PREPARED)
+    .executeTakeFirstOrThrow(() => new HttpError('notFound', `clubId: club ${clubId} does not exist`, 'clubId'));
+  return settingsRevision;
+}
 
 export function getLogHead({ db, clubId }: ClubScope): Promise<LogPosition> {
   return db

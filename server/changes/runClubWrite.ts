@@ -5,7 +5,7 @@ import { PREPARED } from '../database/preparedStatements';
 import { buildInsert } from '../database/rowWrites';
 import type { ClubScope } from '../database/tables';
 import { executeWrites } from '../database/writeRows';
-import type { Change } from './tables';
+import type { Change, ClubVersion } from './tables';
 
 /** A transaction that holds the club's write lock. */
 export interface ClubWrite extends ClubScope {
@@ -13,20 +13,21 @@ export interface ClubWrite extends ClubScope {
   /** The node whose changes are being merged, or `null` for a local write. */
   sourceNodeId: string | null;
   logChange: (change: Change) => void;
+  /** Returns the club's `settingsRevision`, including this transaction's changes. */
+  getSettingsRevision: () => string;
   /** `callback` receives the club version that the commit reached. */
   afterCommit: (callback: (version: number) => void) => void;
 }
 
-/** Locks the club's version row, creating it if needed, and returns its version. */
-async function lockClubVersion({ db, clubId }: ClubScope): Promise<number> {
-  const { version } = await db
+/** Locks the club's version row, creating it if needed. */
+function lockClubVersion({ db, clubId }: ClubScope): Promise<ClubVersion> {
+  return db
     .insertInto('clubVersions')
-    .values({ clubId, version: 0 })
+    .values({ clubId, version: 0, settingsRevision: randomUUID() })
     .onConflict((conflict) => conflict.column('clubId').doUpdateSet({ clubId }))
-    .returning('version')
+    .returning(['version', 'settingsRevision'])
     .modifyEnd(PREPARED)
     .executeTakeFirstOrThrow();
-  return version;
 }
 
 /** Runs `write` in a transaction and appends its changes to the club's log. Every write of club data uses it. */
@@ -39,27 +40,32 @@ export async function runClubWrite<Result>(
   const callbacks: ((version: number) => void)[] = [];
 
   const committed = await context.db.transaction().execute(async (db) => {
-    const baseVersion = await lockClubVersion({ db, clubId });
+    const base = await lockClubVersion({ db, clubId });
+    let { settingsRevision } = base;
     const result = await write({
       db,
       clubId,
       context,
       sourceNodeId,
-      logChange: (change) => changes.push(change),
+      logChange(change) {
+        changes.push(change);
+        if (change.entityType !== 'operation') settingsRevision = randomUUID();
+      },
+      getSettingsRevision: () => settingsRevision,
       afterCommit: (callback) => callbacks.push(callback),
     });
 
-    const version = baseVersion + changes.length;
+    const version = base.version + changes.length;
     const rows = changes.map((change, index) => ({
       clubId,
-      version: baseVersion + index + 1,
+      version: base.version + index + 1,
       id: randomUUID(),
       sourceNodeId,
       ...change,
     }));
     await executeWrites(db, [
       buildInsert('changes', rows),
-      sql`update club_versions set version = ${version} where club_id = ${clubId}`,
+      sql`update club_versions set version = ${version}, settings_revision = ${settingsRevision} where club_id = ${clubId}`,
     ]);
     return { result, version };
   });

@@ -17,7 +17,13 @@ export interface ChangeRow extends Change {
   sourceNodeId: string | null;
 }
 
+export interface ClubVersion {
+  version: number;
+  /** A random id that changes with every setting of the club. */
+  settingsRevision: string;
+}
+
 export interface ChangeTables {
-  clubVersions: { clubId: string; version: number };
+  clubVersions: ClubVersion & { clubId: string };
   changes: ChangeRow;
 }

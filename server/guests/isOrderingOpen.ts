@@ -1,11 +1,10 @@
 import { MINUTE_MS, toTimestamp } from '@wimpel/domain/common/time';
-import type { Festival } from '@wimpel/domain/festivals/festival';
 import { canStartFestival } from '@wimpel/domain/fiscal/fiscalMode';
 import type { ServerContext } from '../context';
 import type { FestivalScope } from '../database/tables';
+import type { SalesSettings } from '../festivals/salesSettings';
 import { findPeer, isOnSiteNodeLinked } from '../nodes/peerQueries';
 import { isFreeLimitReached } from '../plans/planQueries';
-import { getSetting } from '../settings/settingQueries';
 
 /** A running app makes contact several times within this period. */
 const STAFF_CONTACT_TIMEOUT_MS = MINUTE_MS;
@@ -31,11 +30,10 @@ async function canReachStaff(context: ServerContext, scope: FestivalScope): Prom
 export async function isOrderingOpen(
   context: ServerContext,
   scope: FestivalScope,
-  festival: Festival,
+  { club, festival, plans }: SalesSettings,
 ): Promise<boolean> {
   if (!festival.modules.qr || festival.status === 'closed') return false;
-  if (!canStartFestival(festival, await getSetting(scope, 'club', scope.clubId)) && festival.status === 'planned')
-    return false;
-  if (await isFreeLimitReached(scope, context.clock.now())) return false;
+  if (festival.status === 'planned' && !canStartFestival(festival, club)) return false;
+  if (await isFreeLimitReached(scope, plans, context.clock.now())) return false;
   return canReachStaff(context, scope);
 }

@@ -3,16 +3,14 @@ import { createGuestOrder, priceGuestLines } from '@wimpel/domain/guests/createG
 import { createGuestCode } from '@wimpel/domain/guests/guestCodes';
 import { GUEST_LIMITS } from '@wimpel/domain/guests/guestLimits';
 import type { GuestOrderRequest } from '@wimpel/domain/guests/guestOrderRequest';
-import { MENU_SETTING_TYPES } from '@wimpel/domain/menu/buildMenu';
 import { runFestivalWrite, type FestivalWrite } from '../changes/runFestivalWrite';
 import type { ServerContext } from '../context';
 import type { FestivalScope } from '../database/tables';
 import { HttpError } from '../http/HttpError';
-import { getSetting } from '../settings/settingQueries';
 import { writeNodeRecords } from '../sync/writeNodeRecords';
 import { countPayableGuestOrders, findOrderState, isGuestCodeReserved } from './guestOrderQueries';
 import { isOrderingOpen } from './isOrderingOpen';
-import { loadMenu } from './loadGuestMenu';
+import { loadGuestSettings } from './loadGuestSettings';
 
 async function createUnusedCode(write: FestivalWrite): Promise<string> {
   const { nodeKind, clock } = write.context;
@@ -33,11 +31,11 @@ export async function submitGuestOrder(
   if (await findOrderState(scope, orderId)) return;
 
   // These checks run before the transaction, so that they do not hold the lock that the staff's sales need.
-  const festival = await getSetting(scope, 'festival', scope.festivalId);
-  if (!(await isOrderingOpen(context, scope, festival))) {
-    throw new HttpError('orderingClosed', `festival ${festival.id} takes no guest orders`);
+  const settings = await loadGuestSettings(scope);
+  if (!(await isOrderingOpen(context, scope, settings))) {
+    throw new HttpError('orderingClosed', `festival ${scope.festivalId} takes no guest orders`);
   }
-  const lines = priceGuestLines(request.lines, await loadMenu(scope, festival, MENU_SETTING_TYPES));
+  const lines = priceGuestLines(request.lines, settings.staffMenu);
   if (!lines) throw new HttpError('menuChanged', 'lines: an article is unavailable or has another price', 'lines');
 
   await runFestivalWrite(context, scope, async (write) => {
@@ -45,7 +43,7 @@ export async function submitGuestOrder(
     if ((await countPayableGuestOrders(write, context.clock.now())) >= GUEST_LIMITS.unpaidOrders) {
       throw new HttpError(
         'rateLimited',
-        `festival ${festival.id} has ${GUEST_LIMITS.unpaidOrders} unpaid guest orders`,
+        `festival ${scope.festivalId} has ${GUEST_LIMITS.unpaidOrders} unpaid guest orders`,
       );
     }
     const guestCode = await createUnusedCode(write);

@@ -22,7 +22,11 @@ export interface Peer {
 type PeerContext = Pick<ServerContext, 'db' | 'nodeKind' | 'clock'>;
 
 export function findCloudLink(db: Database): Promise<CloudLink | undefined> {
-  return db.selectFrom('cloudLink').select(['clubId', 'nodeId', 'url', 'publicKey', 'isUnpaired']).modifyEnd(PREPARED).executeTakeFirst();
+  return db
+    .selectFrom('cloudLink')
+    .select(['clubId', 'nodeId', 'url', 'publicKey', 'isUnpaired'])
+    .modifyEnd(PREPARED)
+    .executeTakeFirst();
 }
 
 /** Returns the node that this node is paired with for the club. */

@@ -4,7 +4,8 @@ import { FREE_ORDERS_PER_DAY, isUnlockedAt } from '@wimpel/domain/plans/freeTier
 import { filterRecords, getOrderIds, type ImmutableRecord, type StampedRecord } from '@wimpel/domain/sync/records';
 import type { FestivalWrite } from '../changes/runFestivalWrite';
 import { isAnyOf } from '../database/isAnyOf';
-import { listCountedOrderIds, loadClubPlans } from './planQueries';
+import { findSalesSettings } from '../festivals/salesSettings';
+import { listCountedOrderIds } from './planQueries';
 
 async function listUnpaidGuestOrderIds({ db, clubId }: FestivalWrite, orderIds: string[]): Promise<Set<string>> {
   if (orderIds.length === 0) return new Set();
@@ -38,8 +39,8 @@ async function listCountingRecords(write: FestivalWrite, records: StampedRecord[
 
 async function holdOverLimitOrders(write: FestivalWrite, records: StampedRecord[]): Promise<ImmutableRecord[]> {
   if (!records.some(isStaffOrder)) return [];
-  const plans = await loadClubPlans(write);
-  if (isUnlockedAt(plans, write.festivalId, write.context.clock.now())) return [];
+  const plans = (await findSalesSettings(write, write.getSettingsRevision()))?.plans;
+  if (!plans || isUnlockedAt(plans, write.festivalId, write.context.clock.now())) return [];
 
   const holds: ImmutableRecord[] = [];
   const countsByDay = new Map<string, number>();

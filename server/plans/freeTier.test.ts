@@ -7,13 +7,16 @@ import { bindTestFestival } from '@/test/support/testFestival';
 import { TEST_MENU } from '@/test/support/testMenu';
 import { getRemainingOrderCount, listHeldOrders } from '@/utils/planSelectors';
 import { writeNodeRecords } from '../sync/writeNodeRecords';
-import { isFreeLimitReached } from './planQueries';
+import { isFreeLimitReached, loadClubPlans } from './planQueries';
 
 const BEER = [[1, 'Beer']];
 
 const listHeldRows = async (festival) => (await festival.listRows('orders')).filter((row) => row.isOverLimit);
-const isLimitReached = (server, festival, timeMs = server.clock.now()) =>
-  isFreeLimitReached({ ...festival, db: server.context.db }, timeMs);
+
+async function isLimitReached(server, festival, timeMs = server.clock.now()) {
+  const scope = { ...festival, db: server.context.db };
+  return isFreeLimitReached(scope, await loadClubPlans(scope), timeMs);
+}
 
 async function bookGuestOrder(festival, timeMs) {
   const state = festival.createRegister('waiter').takeOrder(timeMs, 1, BEER);

@@ -15,7 +15,7 @@ import { findSetting } from '../settings/settingQueries';
 import { abortJob, deferJob, listAvailableJobs, mayHavePrinted } from './jobQueue';
 import { loadSlipBlocks } from './loadSlipBlocks';
 import { reportAttempt } from './reportAttempt';
-import { findSlipOrder, getSlip, isPrintingEnabled } from './slipQueries';
+import { findSlipOrder, getSlip } from './slipQueries';
 import type { QueuedJob } from './tables';
 
 /** Exceeds a claim's request timeout plus all timeouts of one attempt. */
@@ -27,7 +27,8 @@ const UNPRINTABLE: AttemptResult = { outcome: 'failed', cause: 'unprintable', ma
 
 /** A reprint is requested after it was issued. Someone asked for it, so it prints even if it is served. */
 export async function isPaperNeeded(scope: FestivalScope, slip: Slip, nowMs: number): Promise<boolean> {
-  if (!(await isPrintingEnabled(scope))) return false;
+  const festival = await findSetting(scope, 'festival', scope.festivalId);
+  if (!festival?.modules.printing) return false;
   if (slip.requestedAt !== slip.issuedAt) return true;
   const order = await findSlipOrder(scope, slip);
   return order === null || !(isSlipServed(slip.content, order) || isOrderExpired(order, nowMs));

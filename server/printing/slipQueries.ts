@@ -5,7 +5,6 @@ import type { SelectQueryBuilder } from 'kysely';
 import type { FestivalScope, Tables } from '../database/tables';
 import { HttpError } from '../http/HttpError';
 import { loadOrderBundles } from '../orders/orderQueries';
-import { findSetting } from '../settings/settingQueries';
 
 const MAX_FAILED_SLIPS = 50;
 
@@ -37,8 +36,4 @@ export function listFailedSlips(scope: FestivalScope, userId?: string): Promise<
 export async function findSlipOrder(scope: FestivalScope, { orderId }: Slip): Promise<OrderState | null> {
   const [bundle] = await loadOrderBundles(scope, orderId ? [orderId] : []);
   return deriveOrderState(bundle?.records ?? []);
-}
-
-export async function isPrintingEnabled(scope: FestivalScope): Promise<boolean> {
-  return (await findSetting(scope, 'festival', scope.festivalId))?.modules.printing ?? false;
 }

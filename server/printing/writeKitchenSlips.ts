@@ -5,12 +5,11 @@ import { listKitchenEntries, type KitchenEntry } from '@wimpel/domain/printing/l
 import type { SlipRecord } from '@wimpel/domain/printing/slipRecords';
 import { groupIntoBundles, type StampedRecord } from '@wimpel/domain/sync/records';
 import { chunk, differenceBy, keyBy, sortBy } from 'es-toolkit';
+import { findSalesSettings } from '../festivals/salesSettings';
 import { loadOrderBundles } from '../orders/orderQueries';
-import { listFestivalSettings } from '../settings/settingQueries';
 import type { Booking } from '../sync/Booking';
 import { writeNodeRecords } from '../sync/writeNodeRecords';
 import { getResponsibility } from './nodeResponsibility';
-import { isPrintingEnabled } from './slipQueries';
 
 const SLIPS_PER_OPERATION = 50;
 
@@ -30,12 +29,13 @@ function listOwnEntries(records: StampedRecord[], newRecords: StampedRecord[], i
   return listKitchenEntries(omitRecords(records, ownRecords), ownRecords);
 }
 
-/** Writes the slips that a booking causes. Without printers it costs one query. */
+/** Writes the slips that a booking causes. Without printers it runs no query. */
 export async function writeKitchenSlips(booking: Booking): Promise<void> {
   if (booking.orders.length === 0) return;
   if (booking.records.every(({ type }) => type === 'delivery' || type === 'slipResult')) return;
-  const printers = await listFestivalSettings(booking, 'printer');
-  if (printers.length === 0 || !(await isPrintingEnabled(booking))) return;
+  const settings = await findSalesSettings(booking, booking.getSettingsRevision());
+  const printers = settings?.festival.modules.printing ? settings.printers : [];
+  if (printers.length === 0) return;
 
   const newBundles = groupIntoBundles(booking.records);
   const orderIds = newBundles.map((bundle) => bundle.orderId);

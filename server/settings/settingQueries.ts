@@ -59,6 +59,11 @@ export function listClubSettings<Type extends SettingType>(scope: ClubScope, typ
   return selectSettings(scope, type, sql`not is_archived`);
 }
 
+/** Like `listClubSettings`, but with archived settings. */
+export function listAllSettings<Type extends SettingType>(scope: ClubScope, type: Type): Promise<SettingOf<Type>[]> {
+  return selectSettings(scope, type, sql`true`);
+}
+
 /** Returns the unarchived settings of one type that apply to the festival, club-wide ones included. */
 export function listFestivalSettings<Type extends SettingType>(
   scope: FestivalScope,

@@ -147,9 +147,10 @@ async function projectBatches(server, { clubId, festivalId, lagerId }, batches) 
       context: server.context,
       sourceNodeId: null,
       logChange() {},
+      getSettingsRevision: () => 'unchanged',
       afterCommit() {},
     };
-    for (const batch of batches) await bookRecords(write, batch);
+    for (const batch of batches) await bookRecords(write, batch, []);
     return (await loadStockLevels(write))[lagerId]?.qtyMilli ?? 0;
   } finally {
     await db.rollback().execute();

@@ -6,7 +6,6 @@ import { union, uniq, uniqBy } from 'es-toolkit';
 import type { FestivalWrite } from '../changes/runFestivalWrite';
 import { isAnyOf } from '../database/isAnyOf';
 import { buildUpsert } from '../database/rowWrites';
-import { executeWrites } from '../database/writeRows';
 import { decideHolds } from '../plans/decideHolds';
 import { advanceRegisters, buildRegisterWrite, type AcknowledgementsByRegister } from './advanceRegisters';
 import { bookRecords } from './bookRecords';
@@ -63,7 +62,7 @@ function listStampedRecords(operations: AdmittedOperation[]): StampedRecord[] {
 
 /** Merges operations of one festival by id. Pushes, replication and the node's own writes all end here. */
 export async function bookOperations(write: FestivalWrite, operations: AdmittedOperation[]): Promise<BookingOutcome> {
-  const { db, clubId, festivalId } = write;
+  const { clubId, festivalId } = write;
   const resultsById = await loadKnownResults(write, operations);
   const candidates = uniqBy(operations, (operation) => operation.id).filter((operation) => {
     const known = resultsById.get(operation.id);
@@ -78,12 +77,6 @@ export async function bookOperations(write: FestivalWrite, operations: AdmittedO
   // First in the log, so that the other node never receives an order before its hold.
   if (holdRecords.length > 0) newOperations.unshift(createNodeOperation(write, holdRecords));
 
-  const acknowledgements = advanceRegisters(registers, newOperations);
-  const operationRows = newOperations.map((operation) => ({ clubId, ...operation, festivalId }));
-  await executeWrites(db, [
-    buildUpsert('operations', ['id', 'clubId'], operationRows),
-    buildRegisterWrite(write, operations, acknowledgements),
-  ]);
   for (const { id, records, refusal, flags } of newOperations) {
     write.logChange({
       festivalId,
@@ -94,8 +87,13 @@ export async function bookOperations(write: FestivalWrite, operations: AdmittedO
     const isOverLimit = records.some((record) => overLimitIds.has(record.id));
     resultsById.set(id, { operationId: id, isKnown: false, refusal, flags, ...(isOverLimit && { isOverLimit }) });
   }
-  if (write.sourceNodeId !== null) await mergeFlags(write, operations, resultsById);
-  await bookRecords(write, listStampedRecords(newOperations));
 
+  const acknowledgements = advanceRegisters(registers, newOperations);
+  const operationRows = newOperations.map((operation) => ({ clubId, ...operation, festivalId }));
+  await bookRecords(write, listStampedRecords(newOperations), [
+    buildUpsert('operations', ['id', 'clubId'], operationRows),
+    buildRegisterWrite(write, operations, acknowledgements),
+  ]);
+  if (write.sourceNodeId !== null) await mergeFlags(write, operations, resultsById);
   return { resultsById, acknowledgements };
 }

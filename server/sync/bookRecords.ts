@@ -25,8 +25,15 @@ async function addStoredRecords(write: FestivalWrite, newBundles: OrderBundle[])
   }));
 }
 
-/** Stores the records whose ids are unknown, projects them, and announces them after the commit. */
-export async function bookRecords(write: FestivalWrite, candidates: StampedRecord[]): Promise<void> {
+/**
+ * Stores the records whose ids are unknown, projects them, and announces them after the commit.
+ * `operationWrites` run in the statement that stores them.
+ */
+export async function bookRecords(
+  write: FestivalWrite,
+  candidates: StampedRecord[],
+  operationWrites: RowWrite[],
+): Promise<void> {
   const { db, clubId, festivalId } = write;
   const recordRows = candidates.map((body) => ({
     clubId,
@@ -36,7 +43,7 @@ export async function bookRecords(write: FestivalWrite, candidates: StampedRecor
     createdAt: body.createdAt,
     body,
   }));
-  const newIds = await insertNewRows(db, 'records', recordRows);
+  const newIds = await insertNewRows(db, 'records', recordRows, operationWrites);
   const records = uniqBy(candidates, (record) => record.id).filter((record) => newIds.has(record.id));
   if (records.length === 0) return;
 

@@ -21,7 +21,7 @@ export async function loadTotals(member: Member, nowMs: number): Promise<Festiva
     .executeTakeFirstOrThrow();
 
   return {
-    freeTier: await loadFreeTierUsage(member, nowMs),
+    freeTier: await loadFreeTierUsage(member, member.plans, nowMs),
     stock: modules.stock ? stock : {},
     failedSlips: modules.printing ? await listFailedSlips(member, member.userId) : [],
     ...cashTotals,

@@ -1,9 +1,14 @@
 import { applyStockChanges, type StockChange, type StockLevels } from '@wimpel/domain/stock/stockLevels';
 import { uniq } from 'es-toolkit';
 import { sql } from 'kysely';
+import { buildUpsert, type RowWrite } from '../database/rowWrites';
 import type { ClubScope } from '../database/tables';
-import { upsertRows } from '../database/writeRows';
-import { loadStockLevels } from './stockQueries';
+import { executeWrites } from '../database/writeRows';
+
+export function buildLevelWrite({ clubId }: ClubScope, levels: StockLevels): RowWrite {
+  const rows = Object.entries(levels).map(([ingredientId, level]) => ({ ...level, clubId, ingredientId }));
+  return buildUpsert('stockLevels', ['clubId', 'ingredientId'], rows);
+}
 
 /** Returns the ingredient's last count, then the movements after it, then the sum of the sales after it. */
 async function listChangesSinceCount({ db, clubId }: ClubScope, ingredientId: string): Promise<StockChange[]> {
@@ -34,22 +39,12 @@ async function listChangesSinceCount({ db, clubId }: ClubScope, ingredientId: st
   return [count, ...laterMovements, ...laterSales.map((sales): StockChange => ({ ...sales, kind: 'sale' }))];
 }
 
-/** Applies `changes`, whose movements and usages are already stored, to the running levels. */
-export async function updateStockLevels(scope: ClubScope, changes: StockChange[]): Promise<void> {
-  const ingredientIds = uniq(changes.map((change) => change.ingredientId));
-  const storedLevels = await loadStockLevels(scope, ingredientIds);
-  let levels: StockLevels = applyStockChanges(storedLevels, changes);
-
-  // A count can arrive after sales that followed it, so its level is derived again from the tables.
+/** A count can arrive after sales that followed it, so its level is derived again from the stored `changes`. */
+export async function deriveCountedLevels(scope: ClubScope, changes: StockChange[]): Promise<void> {
   const counts = changes.filter((change) => change.kind === 'count');
+  const changesSinceCounts: StockChange[] = [];
   for (const ingredientId of uniq(counts.map((count) => count.ingredientId))) {
-    levels = { ...levels, ...applyStockChanges({}, await listChangesSinceCount(scope, ingredientId)) };
+    changesSinceCounts.push(...(await listChangesSinceCount(scope, ingredientId)));
   }
-
-  const rows = Object.entries(levels).map(([ingredientId, level]) => ({
-    ...level,
-    clubId: scope.clubId,
-    ingredientId,
-  }));
-  await upsertRows(scope.db, 'stockLevels', ['clubId', 'ingredientId'], rows);
+  await executeWrites(scope.db, [buildLevelWrite(scope, applyStockChanges({}, changesSinceCounts))]);
 }

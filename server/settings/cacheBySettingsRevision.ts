@@ -1,0 +1,25 @@
+import { LRUCache } from 'lru-cache';
+import type { FestivalScope } from '../database/tables';
+
+const MAX_CACHED_FESTIVALS = 500;
+
+/**
+ * Caches the result of `load` for each festival until any setting of its club changes, in any process.
+ * `load` must read nothing but settings. Callers share the result, so they must not mutate it.
+ */
+export function cacheBySettingsRevision<Value>(
+  load: (scope: FestivalScope) => Promise<Value>,
+): (scope: FestivalScope, settingsRevision: string) => Promise<Value> {
+  const cache = new LRUCache<string, { settingsRevision: string; value: Value }>({ max: MAX_CACHED_FESTIVALS });
+
+  return async (scope, settingsRevision) => {
+    const key = `${scope.clubId}/${scope.festivalId}`;
+    const entry = cache.get(key);
+    if (entry?.settingsRevision === settingsRevision) return entry.value;
+
+    const value = await load(scope);
+    // Requests for unknown ids must not evict real festivals.
+    if (value !== undefined) cache.set(key, { settingsRevision, value });
+    return value;
+  };
+}
