@@ -1,7 +1,15 @@
+import { MINUTE_MS } from '@wimpel/domain/common/time';
 import { LRUCache } from 'lru-cache';
 import type { FestivalScope } from '../database/tables';
 
 const MAX_CACHED_FESTIVALS = 500;
+/** For a setting that was changed in the database directly, which leaves the revision as it is. */
+const MAX_AGE_MS = MINUTE_MS;
+
+interface Entry<Value> {
+  settingsRevision: string;
+  value: Value;
+}
 
 /**
  * Caches the result of `load` for each festival until any setting of its club changes, in any process.
@@ -10,7 +18,7 @@ const MAX_CACHED_FESTIVALS = 500;
 export function cacheBySettingsRevision<Value>(
   load: (scope: FestivalScope) => Promise<Value>,
 ): (scope: FestivalScope, settingsRevision: string) => Promise<Value> {
-  const cache = new LRUCache<string, { settingsRevision: string; value: Value }>({ max: MAX_CACHED_FESTIVALS });
+  const cache = new LRUCache<string, Entry<Value>>({ max: MAX_CACHED_FESTIVALS, ttl: MAX_AGE_MS });
 
   return async (scope, settingsRevision) => {
     const key = `${scope.clubId}/${scope.festivalId}`;
