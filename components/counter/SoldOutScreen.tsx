@@ -7,14 +7,13 @@ import { FestivalScreen } from '@/components/shell/FestivalScreen';
 import { goBack } from '@/components/shell/goBack';
 import { Button } from '@/components/ui/Button';
 import { FoodIcon } from '@/components/ui/FoodIcon';
-import { BAR_MAX_SCALE } from '@/constants/theme';
-import { useTheme } from '@/contexts/ThemeContext';
+import { useHasRoomForIcon } from '@/components/ui/useHasRoomForIcon';
 import { useMenu } from '@/hooks/festival/useFestivalView';
 
 export function SoldOutScreen(): ReactElement {
   const { t } = useTranslation();
   const { items } = useMenu();
-  const hasRoomForIcon = useTheme().fontScale <= BAR_MAX_SCALE;
+  const hasRoomForIcon = useHasRoomForIcon();
   const soldOutCount = items.filter((item) => item.isSoldOut).length;
 
   return (

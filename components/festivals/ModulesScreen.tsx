@@ -8,8 +8,8 @@ import { IconCircle } from '@/components/ui/IconCircle';
 import { Notice } from '@/components/ui/Notice';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SwitchRow } from '@/components/ui/SwitchRow';
-import { BAR_MAX_SCALE, type Tone } from '@/constants/theme';
-import { useTheme } from '@/contexts/ThemeContext';
+import { useHasRoomForIcon } from '@/components/ui/useHasRoomForIcon';
+import type { Tone } from '@/constants/theme';
 import { useModuleSwitch } from '@/hooks/admin/useFestivalActions';
 import { useFestival } from '@/hooks/festival/useFestivalView';
 
@@ -25,7 +25,7 @@ const APPEARANCE_BY_MODULE: Record<ModuleName, { icon: IconName; tone: Tone }> =
 function ModuleRow({ name }: { name: ModuleName }): ReactElement {
   const { t } = useTranslation();
   const [isEnabled, setIsEnabled] = useModuleSwitch(name);
-  const hasRoomForIcon = useTheme().fontScale <= BAR_MAX_SCALE;
+  const hasRoomForIcon = useHasRoomForIcon();
   return (
     <SwitchRow
       title={t(`festivals.moduleNames.${name}`)}

@@ -21,6 +21,7 @@ import { Column } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionListBody } from '@/components/ui/SectionListBody';
 import { Text } from '@/components/ui/Text';
+import { useHasRoomForIcon } from '@/components/ui/useHasRoomForIcon';
 import type { Tone } from '@/constants/theme';
 import { useFormatQuantity, useIngredients, useStockLevels } from '@/hooks/stock/useStock';
 import { useFormatMoney, useLanguage } from '@/hooks/useLanguage';
@@ -47,12 +48,13 @@ function IngredientRow({ ingredient, levels }: { ingredient: Ingredient; levels:
   const unitSymbol = getUnitSymbol(unit, useLanguage());
   const status = getStockStatus(ingredient, levels);
   const tone = TONE_BY_STATUS[status];
+  const hasRoomForIcon = useHasRoomForIcon();
 
   return (
     <ListRow
       title={name}
       subtitle={`${cost} / ${unitSymbol}`}
-      leading={<UnitIcon unit={unit} tone={tone} />}
+      leading={hasRoomForIcon && <UnitIcon unit={unit} tone={tone} />}
       trailing={
         status !== 'untracked' && (
           <Column gap="xs" align="flex-end">

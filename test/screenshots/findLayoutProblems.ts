@@ -4,7 +4,7 @@ export function findLayoutProblems() {
   const CONTROL_SELECTOR = 'button, input, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab]';
   const UNTRANSLATED_PATTERN = /^[a-z]+(\.[a-zA-Z_]+)+$|\{\{|\bundefined\b|\bNaN\b/;
   // A longer word need not fit a line of the smallest phone at the largest text size.
-  const SHORT_WORD_PATTERN = /(?<!\S)\p{L}\p{Ll}{1,10}(?!\S)/gu;
+  const SHORT_WORD_PATTERN = /(?<!\S)\p{L}\p{Ll}{1,11}(?!\S)/gu;
   const problems = [];
 
   const isExposed = (element) => element.checkVisibility() && !element.closest('[aria-hidden="true"]');

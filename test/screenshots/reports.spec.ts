@@ -29,7 +29,7 @@ test('reports', async ({ openApp, server, festival }) => {
   }
   const app = await openApp();
   await app.signIn(festival.accounts.admin);
-  await expect(app.getText(/July 2025 · €/)).toBeVisible();
+  await expect(app.getText(/Jul 2025 · €/)).toBeVisible();
   await captureState(app, 'festivals-figures');
 
   await app.openFestival('Sommerfest 2026');
