@@ -4,8 +4,8 @@ import { types, type Pool } from 'pg';
 import { createConnectionError } from './createConnectionError';
 import { createPool } from './createPool';
 import { parseTimestamp } from './parseTimestamp';
-import { prepareMarkedStatements } from './preparedStatements';
 import type { Database, Tables } from './tables';
+import { wrapPool } from './wrapPool';
 
 const MAX_CONNECTIONS = 12;
 
@@ -31,7 +31,7 @@ export async function connectDatabase(
   });
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({
-      pool: prepareMarkedStatements(pool),
+      pool: wrapPool(pool),
       // On large tables PostgreSQL would spend longer compiling a statement than running it.
       async onCreateConnection(connection) {
         await connection.executeQuery(CompiledQuery.raw('set jit = off'));

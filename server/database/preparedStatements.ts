@@ -1,7 +1,6 @@
 import { createHash } from 'node:crypto';
 import { memoize } from 'es-toolkit';
-import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
-import type { Pool, PoolClient } from 'pg';
+import { sql } from 'kysely';
 
 const MARKER = '/* prepared */';
 
@@ -14,25 +13,9 @@ const MARKER = '/* prepared */';
  */
 export const PREPARED = sql.raw(MARKER);
 
-const getStatementName = memoize((text: string) => createHash('sha256').update(text).digest('base64url'));
+const hashText = memoize((text: string) => createHash('sha256').update(text).digest('base64url'));
 
-function wrapClient(client: PoolClient): PostgresPoolClient {
-  const query = (text: string, values: unknown[]): unknown =>
-    client.query({ name: text.includes(MARKER) ? getStatementName(text) : undefined, text, values });
-  return { query: query as PostgresPoolClient['query'], release: (isBroken) => client.release(isBroken) };
-}
-
-/** Returns a pool for Kysely that prepares the statements which contain `PREPARED`. */
-export function prepareMarkedStatements(pool: Pool): PostgresPool {
-  // Kysely recognizes a connection by the identity of its client.
-  const wrappedClients = new WeakMap<PoolClient, PostgresPoolClient>();
-  return {
-    end: () => pool.end(),
-    async connect() {
-      const client = await pool.connect();
-      const wrappedClient = wrappedClients.get(client) ?? wrapClient(client);
-      wrappedClients.set(client, wrappedClient);
-      return wrappedClient;
-    },
-  };
+/** `pg` prepares the statements that have a name. */
+export function getStatementName(text: string): string | undefined {
+  return text.includes(MARKER) ? hashText(text) : undefined;
 }

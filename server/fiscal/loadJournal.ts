@@ -26,12 +26,7 @@ async function loadRecords({ db, clubId, festivalId }: FestivalScope, ids: strin
       offset 0
     ) as stored
     order by position`.execute(db.withoutPlugins());
-  // Without plugins, `rows` is the driver's own array, which lives until the next full garbage collection.
-  // Emptying it lowers an export's peak memory.
-  return rows
-    .splice(0)
-    .map((row) => row.body)
-    .filter(isFiscalRecord);
+  return rows.map((row) => row.body).filter(isFiscalRecord);
 }
 
 /**
