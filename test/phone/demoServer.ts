@@ -1,14 +1,14 @@
-import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
 import { noop } from 'es-toolkit';
 import demoAccounts from '@/dev/demo-accounts.json';
+import { forkTypeScript } from '../support/forkTypeScript';
 import { createHttpClient } from '../support/httpClient';
 import { TestDevice } from '../support/TestDevice';
 
 /** Starts the real server with the demo club. It is a child process, because it cannot run under a phone preset. */
 export async function startDemoServer() {
-  const child = fork(path.join(__dirname, 'demoServerEntry.ts'), { execArgv: ['--require', 'tsx/cjs'] });
+  const child = forkTypeScript(path.join(__dirname, 'demoServerEntry.ts'));
   const exited = once(child, 'exit');
   const [url] = await Promise.race([once(child, 'message'), exited]);
   if (typeof url !== 'string') throw new Error(`demo server exited with code ${child.exitCode}`);

@@ -1,12 +1,13 @@
-import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
+import { forkTypeScript } from './forkTypeScript';
 
 /** Starts the real server as a child process on loopback, for tests that kill it and for benchmarks. */
 export async function startServerProcess(options) {
-  const child = fork(path.join(__dirname, 'serverProcessEntry.ts'), [JSON.stringify({ port: 0, ...options })], {
+  const entryPath = path.join(__dirname, 'serverProcessEntry.ts');
+  const child = forkTypeScript(entryPath, [JSON.stringify({ port: 0, ...options })], {
     // The heap limit is that of `npm start`.
-    execArgv: ['--max-old-space-size=1024', '--require', 'tsx/cjs'],
+    execArgv: ['--max-old-space-size=1024'],
   });
   const exited = once(child, 'exit');
   const [url] = await Promise.race([once(child, 'message'), exited]);

@@ -1,8 +1,8 @@
-import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { expect, it as base } from 'vitest';
 import { LoopbackScu, RAW_PUBLIC_KEY } from '@/test/fakes/LoopbackScu';
 import { FISCAL_OPTIONS } from '@/test/support/fiscalActions';
+import { forkTypeScript } from '@/test/support/forkTypeScript';
 import { putFestivalRoute } from '@/test/support/putFestivalRoute';
 import { createTestFestival } from '@/test/support/testFestival';
 import { startTestServer } from '@/test/support/testServer';
@@ -92,7 +92,7 @@ it('finishes the started transaction within seconds after SIGKILL', async ({
   await festival.bookOrder(1, [[1, 'Beer']]);
   await server.stop();
   scu.faults = { FinishTransaction: 'hang' };
-  const child = fork('test/support/scuServerEntry.ts', [server.databaseUrl], { execArgv: ['--require', 'tsx/cjs'] });
+  const child = forkTypeScript('test/support/scuServerEntry.ts', [server.databaseUrl]);
   onTestFinished(() => child.kill('SIGKILL'));
   await waitUntil(() => !scu.faults.FinishTransaction);
 
