@@ -4,7 +4,7 @@ import type { ClubPlans } from '@wimpel/domain/plans/freeTier';
 import type { Printer } from '@wimpel/domain/printing/printer';
 import type { FestivalScope } from '../database/tables';
 import { HttpError } from '../http/HttpError';
-import { loadClubPlans } from '../plans/planQueries';
+import { listEntitlements } from '../plans/planQueries';
 import { cacheBySettingsRevision } from '../settings/cacheBySettingsRevision';
 import { findSetting, listFestivalSettings } from '../settings/settingQueries';
 
@@ -20,7 +20,8 @@ async function loadSalesSettings(scope: FestivalScope): Promise<SalesSettings | 
   const festival = await findSetting(scope, 'festival', scope.festivalId);
   const club = await findSetting(scope, 'club', scope.clubId);
   if (!festival || !club) return undefined;
-  return { club, festival, plans: await loadClubPlans(scope), printers: await listFestivalSettings(scope, 'printer') };
+  const plans = { timeZone: club.timeZone, entitlements: await listEntitlements(scope) };
+  return { club, festival, plans, printers: await listFestivalSettings(scope, 'printer') };
 }
 
 export const findSalesSettings = cacheBySettingsRevision(loadSalesSettings);

@@ -3,14 +3,16 @@ import { createGuestOrder, priceGuestLines } from '@wimpel/domain/guests/createG
 import { createGuestCode } from '@wimpel/domain/guests/guestCodes';
 import { GUEST_LIMITS } from '@wimpel/domain/guests/guestLimits';
 import type { GuestOrderRequest } from '@wimpel/domain/guests/guestOrderRequest';
+import { getSettingsRevision } from '../changes/changeQueries';
 import { runFestivalWrite, type FestivalWrite } from '../changes/runFestivalWrite';
 import type { ServerContext } from '../context';
 import type { FestivalScope } from '../database/tables';
+import { getSalesSettings } from '../festivals/salesSettings';
 import { HttpError } from '../http/HttpError';
 import { writeNodeRecords } from '../sync/writeNodeRecords';
+import { getMenus } from './getMenus';
 import { countPayableGuestOrders, findOrderState, isGuestCodeReserved } from './guestOrderQueries';
 import { isOrderingOpen } from './isOrderingOpen';
-import { loadGuestSettings } from './loadGuestSettings';
 
 async function createUnusedCode(write: FestivalWrite): Promise<string> {
   const { nodeKind, clock } = write.context;
@@ -31,11 +33,13 @@ export async function submitGuestOrder(
   if (await findOrderState(scope, orderId)) return;
 
   // These checks run before the transaction, so that they do not hold the lock that the staff's sales need.
-  const settings = await loadGuestSettings(scope);
+  const settingsRevision = await getSettingsRevision(scope);
+  const settings = await getSalesSettings(scope, settingsRevision);
   if (!(await isOrderingOpen(context, scope, settings))) {
     throw new HttpError('orderingClosed', `festival ${scope.festivalId} takes no guest orders`);
   }
-  const lines = priceGuestLines(request.lines, settings.staffMenu);
+  const { staffMenu } = await getMenus(scope, settingsRevision);
+  const lines = priceGuestLines(request.lines, staffMenu);
   if (!lines) throw new HttpError('menuChanged', 'lines: an article is unavailable or has another price', 'lines');
 
   await runFestivalWrite(context, scope, async (write) => {

@@ -4,7 +4,7 @@ import { uniqBy } from 'es-toolkit';
 import { buildUpsert, type RowWrite } from '../database/rowWrites';
 import type { Booking } from '../sync/Booking';
 
-export function buildHistoryWrites({ db, clubId, festivalId, records, bundles, orders }: Booking): RowWrite[] {
+export function buildHistoryWrites({ clubId, festivalId, records, bundles, orders }: Booking): RowWrite[] {
   // Earlier cancellations are written again, because their line may have arrived or moved only now.
   const cancellations = bundles.flatMap((bundle) => filterRecords(bundle.records, 'cancellation'));
   const findLine = createLineFinder(orders);

@@ -4,7 +4,7 @@ import { buildUpsert, type RowWrite } from '../database/rowWrites';
 import type { Booking } from '../sync/Booking';
 import { ORDER_LINE_FIELDS } from './tables';
 
-export function buildOrderWrites({ db, clubId, festivalId, orders }: Booking): RowWrite[] {
+export function buildOrderWrites({ clubId, festivalId, orders }: Booking): RowWrite[] {
   const orderRows = orders.map((state) => ({
     clubId,
     festivalId,

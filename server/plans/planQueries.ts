@@ -1,14 +1,19 @@
 import { CLUB_DEFAULTS } from '@wimpel/domain/accounts/accountSettings';
 import { getCalendarDay, getDayBounds } from '@wimpel/domain/plans/calendarDays';
+import type { Entitlement } from '@wimpel/domain/plans/entitlement';
 import { FREE_ORDERS_PER_DAY, isUnlockedAt, type ClubPlans, type FreeTierUsage } from '@wimpel/domain/plans/freeTier';
 import type { ClubScope, FestivalScope } from '../database/tables';
-import { findSetting, listAllSettings } from '../settings/settingQueries';
+import { findSetting, listClubSettingsWithArchived } from '../settings/settingQueries';
 import { listAdminIds } from '../team/roleGrants';
 
 /** Refunded entitlements are included. */
+export function listEntitlements(scope: ClubScope): Promise<Entitlement[]> {
+  return listClubSettingsWithArchived(scope, 'entitlement');
+}
+
 export async function loadClubPlans(scope: ClubScope): Promise<ClubPlans> {
   const { timeZone } = (await findSetting(scope, 'club', scope.clubId)) ?? CLUB_DEFAULTS;
-  return { timeZone, entitlements: await listAllSettings(scope, 'entitlement') };
+  return { timeZone, entitlements: await listEntitlements(scope) };
 }
 
 /** Returns the club's orders of the calendar day of `timeMs`, up to the free limit. */

@@ -4,7 +4,7 @@ import { buildInsert, type RowWrite } from '../database/rowWrites';
 import type { Booking } from '../sync/Booking';
 import { RECEIPT_FIELDS } from './tables';
 
-export function buildReceiptWrites({ db, clubId, festivalId, records }: Booking): RowWrite[] {
+export function buildReceiptWrites({ clubId, festivalId, records }: Booking): RowWrite[] {
   const receipts = filterRecords(records, 'receipt');
   const receiptRows = receipts.map((receipt) => ({
     clubId,

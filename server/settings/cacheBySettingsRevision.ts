@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '@wimpel/domain/common/time';
 import { LRUCache } from 'lru-cache';
+import { getFestivalKey } from '../database/getFestivalKey';
 import type { FestivalScope } from '../database/tables';
 
 const MAX_CACHED_FESTIVALS = 500;
@@ -21,7 +22,7 @@ export function cacheBySettingsRevision<Value>(
   const cache = new LRUCache<string, Entry<Value>>({ max: MAX_CACHED_FESTIVALS, ttl: MAX_AGE_MS });
 
   return async (scope, settingsRevision) => {
-    const key = `${scope.clubId}/${scope.festivalId}`;
+    const key = getFestivalKey(scope);
     const entry = cache.get(key);
     if (entry?.settingsRevision === settingsRevision) return entry.value;
 

@@ -59,8 +59,10 @@ export function listClubSettings<Type extends SettingType>(scope: ClubScope, typ
   return selectSettings(scope, type, sql`not is_archived`);
 }
 
-/** Like `listClubSettings`, but with archived settings. */
-export function listAllSettings<Type extends SettingType>(scope: ClubScope, type: Type): Promise<SettingOf<Type>[]> {
+export function listClubSettingsWithArchived<Type extends SettingType>(
+  scope: ClubScope,
+  type: Type,
+): Promise<SettingOf<Type>[]> {
   return selectSettings(scope, type, sql`true`);
 }
 

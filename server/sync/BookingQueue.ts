@@ -1,6 +1,7 @@
 import type { AdmittedOperation } from '@wimpel/domain/sync/admitOperations';
 import { runFestivalWrite } from '../changes/runFestivalWrite';
 import type { ServerContext } from '../context';
+import { getFestivalKey } from '../database/getFestivalKey';
 import type { FestivalColumns } from '../database/tables';
 import { bookOperations, type BookingOutcome } from './bookOperations';
 
@@ -12,10 +13,6 @@ interface Batch {
   outcome: Promise<BookingOutcome>;
 }
 
-function getKey({ clubId, festivalId }: FestivalColumns): string {
-  return `${clubId}/${festivalId}`;
-}
-
 /**
  * Group commit. The club's lock admits one transaction at a time, so the pushes that arrive while one
  * runs share the next one. A push that arrives alone starts at once.
@@ -24,7 +21,7 @@ export class BookingQueue {
   private readonly lastBatches = new Map<string, Batch>();
 
   enqueue(context: ServerContext, festival: FestivalColumns, operations: AdmittedOperation[]): Promise<BookingOutcome> {
-    const lastBatch = this.lastBatches.get(getKey(festival));
+    const lastBatch = this.lastBatches.get(getFestivalKey(festival));
     const hasCapacity =
       lastBatch && !lastBatch.isStarted && lastBatch.operations.length + operations.length <= MAX_BATCH_SIZE;
     const batch = hasCapacity ? lastBatch : this.addBatch(context, festival);
@@ -34,11 +31,11 @@ export class BookingQueue {
 
   /** Resolves after the pushes that are queued now. Polled routes call it, so that they do not slow down a sale. */
   async waitForBookings(festival: FestivalColumns): Promise<void> {
-    await Promise.allSettled([this.lastBatches.get(getKey(festival))?.outcome]);
+    await Promise.allSettled([this.lastBatches.get(getFestivalKey(festival))?.outcome]);
   }
 
   private addBatch(context: ServerContext, festival: FestivalColumns): Batch {
-    const key = getKey(festival);
+    const key = getFestivalKey(festival);
     const batch: Batch = {
       operations: [],
       isStarted: false,

@@ -1,33 +1,24 @@
 import type { AdmittedOperation } from '@wimpel/domain/sync/admitOperations';
 import { EMPTY_ACKNOWLEDGEMENT, type Acknowledgement } from '@wimpel/domain/sync/protocol';
-import { groupBy, sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { buildUpsert, type RowWrite } from '../database/rowWrites';
 import type { FestivalColumns } from '../database/tables';
-import { isDeviceOperation, type DeviceOperation, type RegisterState } from './registerQueries';
+import { isDeviceOperation, type RegisterState } from './registerQueries';
 import type { RegisterRow } from './tables';
 
 export type AcknowledgementsByRegister = Map<string, Acknowledgement>;
 
-function advanceAcknowledgement(register: RegisterState, newOperations: DeviceOperation[] = []): Acknowledgement {
+function advanceAcknowledgement(register: RegisterState): Acknowledgement {
   let { acknowledged } = register;
-  for (const { id, sequence } of sortBy([...register.storedOperations, ...newOperations], ['sequence'])) {
+  for (const { id, sequence } of sortBy([...register.storedOperations, ...register.newOperations], ['sequence'])) {
     if (sequence === acknowledged.sequence + 1) acknowledged = { sequence, operationId: id };
   }
   return acknowledged;
 }
 
 /** Moves each register's acknowledgement over the stored and new operations that follow it without a gap. */
-export function advanceRegisters(
-  registers: RegisterState[],
-  newOperations: AdmittedOperation[],
-): AcknowledgementsByRegister {
-  const newByRegister = groupBy(newOperations.filter(isDeviceOperation), (operation) => operation.registerId);
-  return new Map(
-    registers.map((register) => [
-      register.registerId,
-      advanceAcknowledgement(register, newByRegister[register.registerId]),
-    ]),
-  );
+export function advanceRegisters(registers: RegisterState[]): AcknowledgementsByRegister {
+  return new Map(registers.map((register) => [register.registerId, advanceAcknowledgement(register)]));
 }
 
 export function buildRegisterWrite(

@@ -88,7 +88,7 @@ export async function bookOperations(write: FestivalWrite, operations: AdmittedO
     resultsById.set(id, { operationId: id, isKnown: false, refusal, flags, ...(isOverLimit && { isOverLimit }) });
   }
 
-  const acknowledgements = advanceRegisters(registers, newOperations);
+  const acknowledgements = advanceRegisters(registers);
   const operationRows = newOperations.map((operation) => ({ clubId, ...operation, festivalId }));
   await bookRecords(write, listStampedRecords(newOperations), [
     buildUpsert('operations', ['id', 'clubId'], operationRows),

@@ -15,6 +15,7 @@ export interface RegisterState {
   acknowledged: Acknowledgement;
   /** From the first unacknowledged sequence or the first new one, whichever is lower. */
   storedOperations: Pick<DeviceOperation, 'id' | 'sequence'>[];
+  newOperations: DeviceOperation[];
 }
 
 /** False for the operations that a node writes. */
@@ -48,7 +49,7 @@ export async function loadRegisterStates(
     (id) => minBy(newByRegister[id] ?? [], (operation) => operation.sequence)?.sequence ?? null,
   );
 
-  const { rows } = await sql<RegisterState>`
+  const { rows } = await sql<Omit<RegisterState, 'newOperations'>>`
     select requested.id as register_id,
       json_build_object('sequence', coalesce(acknowledged_sequence, 0), 'operationId', acknowledged_operation_id)
         as acknowledged,
@@ -58,5 +59,5 @@ export async function loadRegisterStates(
     from unnest(${registerIds}::uuid[], ${firstNewSequences}::integer[]) as requested (id, first_new_sequence)
     left join registers on registers.id = requested.id and club_id = ${clubId} and festival_id = ${festivalId}
   `.execute(db);
-  return rows;
+  return rows.map((row) => ({ ...row, newOperations: newByRegister[row.registerId] ?? [] }));
 }

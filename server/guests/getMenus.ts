@@ -2,9 +2,7 @@ import { buildGuestCategories } from '@wimpel/domain/guests/buildGuestCategories
 import type { GuestMenuCategory } from '@wimpel/domain/guests/guestMenu';
 import { buildMenu, MENU_SETTING_TYPES, type Menu } from '@wimpel/domain/menu/buildMenu';
 import { createSettingsIndex, mergeSettings } from '@wimpel/domain/settings/settingsIndex';
-import { getSettingsRevision } from '../changes/changeQueries';
 import type { FestivalScope } from '../database/tables';
-import { getSalesSettings, type SalesSettings } from '../festivals/salesSettings';
 import { cacheBySettingsRevision } from '../settings/cacheBySettingsRevision';
 import { listFestivalSettings } from '../settings/settingQueries';
 
@@ -21,10 +19,4 @@ async function loadMenus(scope: FestivalScope): Promise<Menus> {
   return { staffMenu, guestCategories: buildGuestCategories(staffMenu) };
 }
 
-const getMenus = cacheBySettingsRevision(loadMenus);
-
-/** Throws 404 if the club has no such festival. */
-export async function loadGuestSettings(scope: FestivalScope): Promise<SalesSettings & Menus> {
-  const settingsRevision = await getSettingsRevision(scope);
-  return { ...(await getSalesSettings(scope, settingsRevision)), ...(await getMenus(scope, settingsRevision)) };
-}
+export const getMenus = cacheBySettingsRevision(loadMenus);
