@@ -1,7 +1,7 @@
 import './intlPolyfills';
 import { parseTimeZone } from '@wimpel/domain/clubs/parseTimeZone';
 import { formatDateTime } from '@wimpel/domain/formatting/formatDates';
-import { getDayBounds } from '@wimpel/domain/plans/calendarDays';
+import { getCalendarDay, getDayBounds } from '@wimpel/domain/plans/calendarDays';
 import { expect, it } from 'vitest';
 
 it.each([
@@ -9,6 +9,15 @@ it.each([
   ['2027-01-10T22:30:00.000Z', '10.01.2027 23:30'],
 ])('formats the receipt time %s as %s', (timestamp, expected) => {
   expect(formatDateTime(timestamp, 'Europe/Berlin', 'de')).toBe(expected);
+});
+
+it.each([
+  ['2027-07-10T21:59:59.999Z', '2027-07-10'],
+  ['2027-07-10T22:00:00.000Z', '2027-07-11'],
+  ['2027-01-10T22:59:59.999Z', '2027-01-10'],
+  ['2027-01-10T23:00:00.000Z', '2027-01-11'],
+])('puts %s on the calendar day %s', (timestamp, expected) => {
+  expect(getCalendarDay(Date.parse(timestamp), 'Europe/Berlin')).toBe(expected);
 });
 
 it('gives 25 hours to the day on which summer time ends', () => {

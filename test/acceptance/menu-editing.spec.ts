@@ -64,6 +64,9 @@ test('archiving an article can be undone', async ({ openAppAs }) => {
 test('a category is moved by dragging its handle', async ({ openAppAs, festival }) => {
   const admin = await openArticles(openAppAs);
   await admin.press('Reorder');
+  // The sortable list ignores touches until it has measured its rows and positioned them absolutely.
+  const isPositioned = (button) => button.closest('[style*="position: absolute"]') !== null;
+  await expect.poll(() => admin.getButton(/^Drinks/).evaluate(isPositioned)).toBe(true);
   await admin.getButton(/^Drinks/).hover();
   const { x, y, height } = await admin.getButton(/^Drinks/).boundingBox();
   const handleX = x - 24;

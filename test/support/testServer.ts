@@ -34,6 +34,8 @@ export async function startTestServer(overrides = {}) {
       return server.context;
     },
     async stop() {
+      // While Fastify closes, it answers with a 503 without CORS headers, which a browser logs as an error.
+      server?.app.server.close().closeAllConnections();
       await server?.close();
       server = null;
     },
